@@ -1,0 +1,33 @@
+import type { Entity } from './records';
+
+/** File content with its MIME type. Every consumer on the phone accepts base64. */
+export interface MediaContent {
+  mime: string;
+  base64: string;
+}
+
+export interface Media {
+  id: string;
+  /** The key in the `MediaStore`. Null when this device does not hold the content. */
+  localPath: string | null;
+  remoteKey: string | null;
+  mime: string;
+  sha256: string;
+  byteCount: number;
+  uploadState: 'pending' | 'uploaded' | 'failed';
+  uploadedAt: string | null;
+  /** The report, addendum or branding for which this device created the file. */
+  ownerId: string | null;
+}
+
+export interface SyncOp {
+  id: string;
+  entity: Entity | 'media';
+  entityId: string;
+  op: 'upsert' | 'delete';
+  /** `exhausted` used all its attempts; `rejected` was refused by the server. */
+  state: 'pending' | 'exhausted' | 'rejected';
+  attempts: number;
+  nextAttemptAt: string | null;
+  lastError: string | null;
+}

@@ -1,0 +1,96 @@
+/** Each code has a message for users under the translation key `errors.<code>`. */
+export type RuleViolationCode =
+  | 'addendumTextRequired'
+  | 'chargeLimitReached'
+  | 'checkinNotFinalised'
+  | 'declarationAtCheckin'
+  | 'draftOnOtherDevice'
+  | 'equipmentLimitReached'
+  | 'lastZone'
+  | 'mediaTooLarge'
+  | 'odometerAboveCheckout'
+  | 'odometerBelowCheckin'
+  | 'ownerSignatureRequired'
+  | 'pdfNotBuilt'
+  | 'photoLimitReached'
+  | 'rentalCancelled'
+  | 'rentalHasReports'
+  | 'rentalNotPlanned'
+  | 'renterEmailRequired'
+  | 'renterHasRentals'
+  | 'reportAlreadySigned'
+  | 'reportIncomplete'
+  | 'reportNotSigned'
+  | 'signatureTooSmall'
+  | 'zoneLimitReached';
+
+type DomainErrorCode =
+  | RuleViolationCode
+  | 'mediaUnavailable'
+  | 'recordNotFound'
+  | 'reportLocked'
+  | 'storageFull'
+  | 'unreadableImage';
+
+export class DomainError extends Error {
+  readonly code: DomainErrorCode;
+
+  constructor(code: DomainErrorCode, message: string) {
+    super(message);
+    this.code = code;
+  }
+}
+
+/** The user asked for something that a business rule forbids. */
+export class RuleViolationError extends DomainError {}
+
+export class RecordNotFoundError extends DomainError {
+  constructor(entity: string, id: string) {
+    super('recordNotFound', `${entity} ${id} does not exist`);
+  }
+}
+
+export class ReportLockedError extends DomainError {
+  constructor(reportId: string) {
+    super('reportLocked', `report ${reportId} is signed and cannot change`);
+  }
+}
+
+export class UnreadableImageError extends DomainError {
+  constructor() {
+    super('unreadableImage', 'content is not a decodable JPEG, PNG or WebP');
+  }
+}
+
+export class StorageFullError extends DomainError {
+  readonly missingByteCount: number;
+
+  constructor(missingByteCount: number) {
+    super('storageFull', `storage needs ${missingByteCount} more free bytes`);
+    this.missingByteCount = missingByteCount;
+  }
+}
+
+/** `unreachable` may succeed later; `lost` means neither this device nor the server holds the file. */
+export type MediaUnavailableReason = 'unreachable' | 'lost';
+
+export class MediaUnavailableError extends DomainError {
+  readonly mediaId: string;
+  readonly reason: MediaUnavailableReason;
+
+  constructor(mediaId: string, reason: MediaUnavailableReason) {
+    super('mediaUnavailable', `media ${mediaId} is ${reason}`);
+    this.mediaId = mediaId;
+    this.reason = reason;
+  }
+}
+
+export function assertRule(
+  condition: boolean,
+  code: RuleViolationCode,
+  message: string,
+): asserts condition {
+  if (!condition) {
+    throw new RuleViolationError(code, message);
+  }
+}

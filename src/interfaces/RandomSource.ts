@@ -1,0 +1,5 @@
+/** A cryptographically secure generator. */
+export interface RandomSource {
+  createUuid(): string;
+  createHex(byteCount: number): string;
+}

@@ -1,0 +1,64 @@
+// The explicit file name selects the CommonJS build, with which the locales register.
+import moment from 'moment/moment.js';
+import 'moment/locale/de';
+import 'moment/locale/en-gb';
+import 'moment/locale/fr';
+
+import type { Language } from '../domain/entities/fields';
+
+const MOMENT_LOCALES: Record<Language, string> = {
+  en: 'en-gb',
+  fr: 'fr',
+  de: 'de',
+};
+
+const DAY_FIRST_PATTERNS = {
+  time: 'HH:mm',
+  monthYear: 'MMMM YYYY',
+  dayMonth: 'D MMMM',
+  shortDayMonth: 'D MMM',
+  shortDayMonthTime: 'D MMM HH:mm',
+  weekdayDayMonth: 'dddd D MMMM',
+  shortWeekdayDate: 'ddd D MMM YYYY',
+  date: 'D MMMM YYYY',
+  shortDate: 'D MMM YYYY',
+  dateTime: 'D MMMM YYYY, HH:mm',
+  shortDateTime: 'D MMM YYYY, HH:mm',
+};
+
+export type DateStyle = keyof typeof DAY_FIRST_PATTERNS;
+
+export interface DateContext {
+  language: Language;
+  utcOffsetMinutes: number;
+}
+
+/** A report or addendum is its own `context`, so its times display where it was made. */
+export function formatTimestamp(
+  timestamp: string,
+  style: DateStyle,
+  { language, utcOffsetMinutes }: DateContext,
+): string {
+  const pattern = DAY_FIRST_PATTERNS[style];
+  return moment
+    .utc(timestamp)
+    .add(utcOffsetMinutes, 'minutes')
+    .locale(MOMENT_LOCALES[language])
+    .format(language === 'de' ? pattern.replace('D ', 'D. ') : pattern);
+}
+
+/** Formats a `YYYY-MM-DD` date, which has no time zone. */
+export function formatCalendarDate(
+  date: string,
+  style: DateStyle,
+  language: Language,
+): string {
+  return formatTimestamp(date, style, { language, utcOffsetMinutes: 0 });
+}
+
+/** `+02:00` or `-07:00`. */
+export function formatUtcOffset(utcOffsetMinutes: number): string {
+  const sign = utcOffsetMinutes < 0 ? '-' : '+';
+  const duration = moment.utc(0).add(Math.abs(utcOffsetMinutes), 'minutes');
+  return sign + duration.format('HH:mm');
+}

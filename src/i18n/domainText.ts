@@ -1,0 +1,56 @@
+import { LANGUAGES, type Language } from '../domain/entities/fields';
+import type { Charge } from '../domain/entities/reportEntries';
+import { ZONE_REGIONS, type FuelType } from '../domain/entities/vehicle';
+import { DomainError, StorageFullError } from '../domain/errors';
+import { getTranslator } from './index';
+import {
+  formatByteCount,
+  formatKilometres,
+  formatLitres,
+  formatMoney,
+} from './numberFormat';
+
+/** Translates a default zone's name. A name that the user typed stays as typed. */
+export function translateZoneName(name: string, language: Language): string {
+  const region = ZONE_REGIONS.find(candidate =>
+    LANGUAGES.some(
+      source => getTranslator(source)(`domain.zone.${candidate}`) === name,
+    ),
+  );
+  return region ? getTranslator(language)(`domain.zone.${region}`) : name;
+}
+
+export function getFuelLabel(fuelType: FuelType, language: Language): string {
+  const t = getTranslator(language);
+  return fuelType === 'electric' ? t('domain.charge') : t('domain.fuel');
+}
+
+/** `Fuel · 30 L × €1.90`, or `Damage · Rear door`. */
+export function describeCharge(
+  { kind, description, quantity, unitPriceCents }: Charge,
+  currency: string,
+  language: Language,
+): string {
+  const parts = [
+    getTranslator(language)(`domain.chargeKind.${kind}`),
+    description,
+  ];
+  if (quantity !== null && unitPriceCents !== null) {
+    const formatQuantity = kind === 'fuel' ? formatLitres : formatKilometres;
+    const unitPrice = formatMoney(unitPriceCents, currency, language);
+    parts.push(`${formatQuantity(quantity, language)} × ${unitPrice}`);
+  }
+  return parts.filter(part => part !== '').join(' · ');
+}
+
+/** Returns the message that users see for any thrown value. */
+export function describeError(error: unknown, language: Language): string {
+  const t = getTranslator(language);
+  if (error instanceof StorageFullError) {
+    const size = formatByteCount(error.missingByteCount, language);
+    return t('errors.storageFull', { size });
+  }
+  return error instanceof DomainError
+    ? t(`errors.${error.code}`)
+    : t('errors.unexpected');
+}

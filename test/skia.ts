@@ -1,0 +1,42 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import type { Skia } from '@shopify/react-native-skia';
+
+import { createImageProcessor } from '../src/adapters/imageProcessor';
+import type { ImageProcessor } from '../src/interfaces/ImageProcessor';
+
+const STAMP_FONT_PATH = join(
+  __dirname,
+  '../assets/fonts/BarlowSemiCondensed-SemiBold.ttf',
+);
+
+// Node's own loader, because Jest's sandbox slows CanvasKit and its typed arrays.
+const requireFromNode = process
+  .getBuiltinModule('module')
+  .createRequire(__filename);
+
+let skiaPromise: Promise<typeof Skia> | undefined;
+
+/** Loads Skia's drawing API on CanvasKit, its WebAssembly build. */
+export function loadSkia(): Promise<typeof Skia> {
+  skiaPromise ??= initialiseSkia();
+  return skiaPromise;
+}
+
+/** The phone's image pipeline, running on real pixels in Node. */
+export async function createNodeImageProcessor(): Promise<ImageProcessor> {
+  return createImageProcessor(await loadSkia(), () =>
+    readFile(STAMP_FONT_PATH, 'base64'),
+  );
+}
+
+async function initialiseSkia(): Promise<typeof Skia> {
+  const initialiseCanvasKit = requireFromNode(
+    'canvaskit-wasm/bin/full/canvaskit',
+  );
+  const { JsiSkApi } = requireFromNode(
+    '@shopify/react-native-skia/lib/commonjs/skia/web',
+  );
+  return JsiSkApi(await initialiseCanvasKit());
+}

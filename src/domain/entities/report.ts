@@ -42,7 +42,7 @@ import { LEVEL_KINDS } from './vehicle';
 export const reportTypeSchema = z.enum(['checkin', 'checkout']);
 export type ReportType = z.infer<typeof reportTypeSchema>;
 
-const inspectionSchema = z.object({
+export const inspectionSchema = z.object({
   startedAt: timestampSchema,
   utcOffsetMinutes: utcOffsetMinutesSchema,
   language: languageSchema,
@@ -160,3 +160,11 @@ export const reportSchema = z.discriminatedUnion('status', [
 ]);
 export type Report = DraftReport | SignedReport;
 export type ReportStatus = Report['status'];
+
+export function isSignedReport(report: Report): report is SignedReport {
+  return report.status !== 'draft';
+}
+
+export function isDraftReport(report: Report): report is DraftReport {
+  return report.status === 'draft';
+}

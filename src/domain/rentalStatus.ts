@@ -1,0 +1,50 @@
+import type { Rental, RentalStatus } from './entities/rental';
+import type { Report, ReportType } from './entities/report';
+
+type ReportState = Pick<Report, 'type' | 'status'>;
+
+/**
+ * Derives a rental's status from its undeleted `reports`, so a stale edit from
+ * another device cannot move it backwards. Returns null for a deleted rental
+ * that no report refers to.
+ */
+export function deriveRentalStatus(
+  rental: Rental,
+  reports: ReportState[],
+): RentalStatus | null {
+  if (hasFinalisedReport(reports, 'checkout')) {
+    return 'closed';
+  }
+  if (hasFinalisedReport(reports, 'checkin')) {
+    return 'active';
+  }
+  if (reports.some(report => report.status !== 'draft')) {
+    return 'planned';
+  }
+  return rental.deleted && reports.length === 0 ? null : rental.status;
+}
+
+export interface Handover {
+  type: ReportType;
+  dueAt: string;
+}
+
+export function findNextHandover(
+  rental: Rental,
+  status: RentalStatus | null,
+): Handover | null {
+  switch (status) {
+    case 'planned':
+      return { type: 'checkin', dueAt: rental.startAt };
+    case 'active':
+      return { type: 'checkout', dueAt: rental.endAt };
+    default:
+      return null;
+  }
+}
+
+function hasFinalisedReport(reports: ReportState[], type: ReportType): boolean {
+  return reports.some(
+    report => report.type === type && report.status === 'finalised',
+  );
+}

@@ -1,0 +1,64 @@
+import type {
+  DatabaseDriver,
+  SqlConnection,
+} from '../interfaces/DatabaseDriver';
+import { createDatabase, type Database } from './database';
+import { createMediaStore, type MediaStore } from './mediaStore';
+import { RECORD_MIGRATIONS } from './migrations/index.generated';
+
+/** The two encrypted databases of one account. */
+export interface AccountStorage {
+  database: Database;
+  mediaStore: MediaStore;
+}
+
+export async function openAccountStorage(
+  driver: DatabaseDriver,
+  accountId: string,
+  keyHex: string,
+): Promise<AccountStorage> {
+  const names = getDatabaseNames(accountId);
+  const connections: SqlConnection[] = [];
+
+  async function openConnection(name: string): Promise<SqlConnection> {
+    const connection = await driver.openDatabase(name, keyHex);
+    connections.push(connection);
+    return connection;
+  }
+
+  try {
+    return {
+      database: await createDatabase(
+        await openConnection(names.records),
+        RECORD_MIGRATIONS,
+      ),
+      mediaStore: await createMediaStore(await openConnection(names.media)),
+    };
+  } catch (error) {
+    await Promise.allSettled(connections.map(connection => connection.close()));
+    throw error;
+  }
+}
+
+export function hasAccountStorage(
+  driver: DatabaseDriver,
+  accountId: string,
+): Promise<boolean> {
+  return driver.hasDatabase(getDatabaseNames(accountId).records);
+}
+
+export async function deleteAccountStorage(
+  driver: DatabaseDriver,
+  accountId: string,
+): Promise<void> {
+  const names = getDatabaseNames(accountId);
+  await driver.deleteDatabase(names.media);
+  await driver.deleteDatabase(names.records);
+}
+
+function getDatabaseNames(accountId: string): {
+  records: string;
+  media: string;
+} {
+  return { records: `records-${accountId}.db`, media: `media-${accountId}.db` };
+}

@@ -1,0 +1,68 @@
+import { eq, type SQL } from 'drizzle-orm';
+
+import type { Addendum, AddendumDraft } from '../../domain/entities/addendum';
+import type { Executor } from '../database';
+import { addendumDrafts } from '../localTables';
+import { addenda } from '../recordTables';
+
+/** Oldest first. */
+export function listAddenda(
+  executor: Executor,
+  reportId: string,
+): Promise<Addendum[]> {
+  return selectAddenda(executor, eq(addenda.reportId, reportId));
+}
+
+export function listVehicleAddenda(
+  executor: Executor,
+  vehicleId: string,
+): Promise<Addendum[]> {
+  return selectAddenda(executor, eq(addenda.vehicleId, vehicleId));
+}
+
+export function listAddendaNeedingPdf(executor: Executor): Promise<Addendum[]> {
+  return selectAddenda(executor, eq(addenda.needsPdf, true));
+}
+
+export async function findAddendumDraft(
+  executor: Executor,
+  reportId: string,
+): Promise<AddendumDraft | null> {
+  const [row] = await executor
+    .select()
+    .from(addendumDrafts)
+    .where(eq(addendumDrafts.reportId, reportId));
+  return row?.draft ?? null;
+}
+
+export async function writeAddendumDraft(
+  transaction: Executor,
+  reportId: string,
+  draft: AddendumDraft,
+): Promise<void> {
+  await transaction
+    .insert(addendumDrafts)
+    .values({ reportId, draft })
+    .onConflictDoUpdate({ target: addendumDrafts.reportId, set: { draft } });
+}
+
+export async function deleteAddendumDraft(
+  transaction: Executor,
+  reportId: string,
+): Promise<void> {
+  await transaction
+    .delete(addendumDrafts)
+    .where(eq(addendumDrafts.reportId, reportId));
+}
+
+async function selectAddenda(
+  executor: Executor,
+  condition: SQL,
+): Promise<Addendum[]> {
+  const rows = await executor
+    .select({ record: addenda.record })
+    .from(addenda)
+    .where(condition)
+    .orderBy(addenda.signedAt, addenda.id);
+  return rows.map(row => row.record);
+}

@@ -1,0 +1,126 @@
+import { and, desc, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+
+import {
+  isSignedReport,
+  type Report,
+  type ReportType,
+  type SignedReport,
+} from '../../domain/entities/report';
+import type { ReportSummary } from '../../domain/summaries';
+import type { Executor } from '../database';
+import { reports } from '../recordTables';
+
+/** Lists a rental's drafts, then its signed reports in signing order. */
+export async function listRentalReports(
+  executor: Executor,
+  rentalId: string,
+): Promise<Report[]> {
+  const rows = await executor
+    .select({ record: reports.record })
+    .from(reports)
+    .where(and(eq(reports.rentalId, rentalId), eq(reports.deleted, false)))
+    .orderBy(reports.signedAt, reports.id);
+  return rows.map(row => row.record);
+}
+
+/**
+ * Finds the rental's check-in or check-out: the earliest signed, then the lowest
+ * id. Any other signed report of that type is a duplicate.
+ */
+export async function findPrimaryReport(
+  executor: Executor,
+  rentalId: string,
+  type: ReportType,
+): Promise<SignedReport | null> {
+  const rentalReports = await listRentalReports(executor, rentalId);
+  return (
+    rentalReports.filter(isSignedReport).find(report => report.type === type) ??
+    null
+  );
+}
+
+export async function findLatestSignedReport(
+  executor: Executor,
+  vehicleId: string,
+): Promise<SignedReport | null> {
+  const rows = await executor
+    .select({ record: reports.record })
+    .from(reports)
+    .where(and(eq(reports.vehicleId, vehicleId), isNotNull(reports.signedAt)))
+    .orderBy(desc(reports.signedAt), desc(reports.type), reports.id)
+    .limit(1);
+  return rows.map(row => row.record).find(isSignedReport) ?? null;
+}
+
+export function listReportsWithDamageChanges(
+  executor: Executor,
+  vehicleId: string,
+): Promise<SignedReport[]> {
+  const hasDamageChange = sql`EXISTS (
+    SELECT 1 FROM json_each(reports.summary, '$.zones')
+    WHERE json_extract(value, '$.status') IN ('newDamage', 'repaired')
+  )`;
+  return selectSignedReports(
+    executor,
+    and(eq(reports.vehicleId, vehicleId), hasDamageChange),
+  );
+}
+
+export function listReportsNeedingPdf(
+  executor: Executor,
+): Promise<SignedReport[]> {
+  return selectSignedReports(executor, eq(reports.needsPdf, true));
+}
+
+export function listDraftSummaries(
+  executor: Executor,
+  limit: number,
+): Promise<ReportSummary[]> {
+  return selectSummaries(
+    executor,
+    and(eq(reports.status, 'draft'), eq(reports.deleted, false)),
+    limit,
+  );
+}
+
+export function listUnsentSummaries(
+  executor: Executor,
+  limit: number,
+): Promise<ReportSummary[]> {
+  return selectSummaries(executor, eq(reports.needsSending, true), limit);
+}
+
+export async function hasSignedReport(executor: Executor): Promise<boolean> {
+  const summaries = await selectSummaries(
+    executor,
+    isNotNull(reports.signedAt),
+    1,
+  );
+  return summaries.length > 0;
+}
+
+async function selectSummaries(
+  executor: Executor,
+  condition: SQL | undefined,
+  limit: number,
+): Promise<ReportSummary[]> {
+  const rows = await executor
+    .select({ summary: reports.summary })
+    .from(reports)
+    .where(condition)
+    .orderBy(desc(reports.sortKey))
+    .limit(limit);
+  return rows.map(row => row.summary);
+}
+
+async function selectSignedReports(
+  executor: Executor,
+  condition: SQL | undefined,
+): Promise<SignedReport[]> {
+  const rows = await executor
+    .select({ record: reports.record })
+    .from(reports)
+    .where(condition)
+    .orderBy(reports.signedAt, reports.type);
+  return rows.map(row => row.record).filter(isSignedReport);
+}

@@ -1,0 +1,66 @@
+import { useEffect, useImperativeHandle } from 'react';
+
+import type {
+  Camera,
+  CameraPermission,
+  CameraViewProps,
+  QrScannerViewProps,
+} from '../../src/interfaces/Camera';
+import type { FakeFileStore } from './fakeFileStore';
+import { encodeFakeImage } from './fakeImageProcessor';
+
+export function createFakeCamera(fileStore: FakeFileStore) {
+  const mountedScanners = new Set<QrScannerViewProps>();
+
+  function CameraView({ ref, isActive, onReady }: CameraViewProps) {
+    useImperativeHandle(ref, () => ({
+      capturePhoto: async () =>
+        fileStore.addFile(
+          'capture.jpg',
+          camera.queuedPhotos.shift() ?? encodeFakeImage(),
+        ),
+    }));
+    useEffect(() => {
+      camera.isActive = isActive;
+      if (isActive) {
+        onReady({ hasTorch: true });
+      }
+      return () => {
+        camera.isActive = false;
+      };
+      // eslint-disable-next-line react-hooks/exhaustive-deps -- a real camera reports readiness once for each start
+    }, [isActive]);
+    return null;
+  }
+
+  function QrScannerView(props: QrScannerViewProps) {
+    useEffect(() => {
+      mountedScanners.add(props);
+      return () => {
+        mountedScanners.delete(props);
+      };
+    });
+    return null;
+  }
+
+  const camera = {
+    CameraView,
+    QrScannerView,
+    permission: 'granted' as CameraPermission,
+    isActive: false,
+    /** The next captures. A unique fake image is used when this is empty. */
+    queuedPhotos: [] as Buffer[],
+
+    getPermission: async (): Promise<CameraPermission> => camera.permission,
+
+    async requestPermission(): Promise<'granted' | 'denied'> {
+      camera.permission = camera.permission === 'denied' ? 'denied' : 'granted';
+      return camera.permission;
+    },
+
+    scanCode(value: string) {
+      [...mountedScanners].find(scanner => scanner.isActive)?.onScan(value);
+    },
+  };
+  return camera satisfies Camera;
+}

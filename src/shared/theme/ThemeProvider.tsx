@@ -1,6 +1,7 @@
 import { createContext, useContext, useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
+import { ReducedMotionProvider } from './ReducedMotionProvider';
 import { darkTheme, lightTheme, type Theme } from './theme';
 
 export type ThemePreference = 'system' | 'light' | 'dark';
@@ -19,7 +20,7 @@ export function ThemeProvider({ preference, children }: ThemeProviderProps) {
 
   return (
     <ThemeContext value={scheme === 'light' ? lightTheme : darkTheme}>
-      {children}
+      <ReducedMotionProvider>{children}</ReducedMotionProvider>
     </ThemeContext>
   );
 }

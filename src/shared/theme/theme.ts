@@ -76,6 +76,7 @@ const TEXT = {
   bodyStrong: createTextStyle(FONT.semiBold, 16, 21),
   secondary: createTextStyle(FONT.regular, 14, 19),
   secondaryStrong: createTextStyle(FONT.semiBold, 14, 19),
+  segment: createTextStyle(FONT.semiBold, 15, 20),
   pill: createTextStyle(FONT.semiBold, 13, 17),
   caption: createTextStyle(FONT.semiBold, 12, 16),
   label: {

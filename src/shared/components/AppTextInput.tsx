@@ -1,0 +1,42 @@
+import type { Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+
+import type { Theme } from '../theme/theme';
+import { useTheme, useThemedStyles } from '../theme/ThemeProvider';
+
+export interface AppTextInputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+}
+
+/** A themed input without a box. Its parent is a row that shows the focus state. */
+export function AppTextInput({ style, ...inputProps }: AppTextInputProps) {
+  const { color, isDark } = useTheme();
+  const styles = useThemedStyles(createStyles);
+
+  return (
+    <TextInput
+      keyboardAppearance={isDark ? 'dark' : 'light'}
+      placeholderTextColor={color.onSurfaceVariant}
+      cursorColor={color.primary}
+      {...inputProps}
+      style={[styles.input, style]}
+    />
+  );
+}
+
+function createStyles({ color, size, text }: Theme) {
+  return StyleSheet.create({
+    // `lineHeight` is omitted because it misaligns a single-line input on iOS.
+    input: {
+      flex: 1,
+      minWidth: 0,
+      minHeight: size.touchTarget,
+      padding: 0,
+      fontFamily: text.body.fontFamily,
+      fontSize: text.body.fontSize,
+      color: color.onSurface,
+      outlineStyle: 'solid',
+      outlineWidth: 0,
+    },
+  });
+}

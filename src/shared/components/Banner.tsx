@@ -1,0 +1,75 @@
+import { StyleSheet, View } from 'react-native';
+
+import { getTint, type Theme, type Tone } from '../theme/theme';
+import { useTheme, useThemedStyles } from '../theme/ThemeProvider';
+import { AppText } from './AppText';
+import { Button, type ButtonAction } from './Button';
+import { Icon, type IconName } from './Icon';
+import { TONE_ICONS } from './toneIcons';
+
+interface BannerProps {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: ButtonAction;
+}
+
+/** A tinted block for a state that needs attention. `Notice` is the inline form. */
+export function Banner({
+  message,
+  title,
+  tone = 'info',
+  icon = TONE_ICONS[tone],
+  action,
+}: BannerProps) {
+  const { color } = useTheme();
+  const styles = useThemedStyles(createStyles);
+
+  return (
+    <View style={[styles.banner, { backgroundColor: getTint(color[tone]) }]}>
+      <Icon name={icon} size={20} tone={tone} />
+      <View style={styles.body}>
+        {!!title && (
+          <AppText variant="bodyStrong" tone={tone}>
+            {title}
+          </AppText>
+        )}
+        <AppText
+          role={tone === 'danger' ? 'alert' : undefined}
+          variant="secondary"
+          tone="onSurface"
+        >
+          {message}
+        </AppText>
+        {action && (
+          <Button
+            {...action}
+            variant="text"
+            tone={tone}
+            style={styles.action}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+function createStyles({ radius, spacing }: Theme) {
+  return StyleSheet.create({
+    banner: {
+      flexDirection: 'row',
+      gap: 10,
+      padding: spacing.card,
+      borderRadius: radius.button,
+    },
+    body: { flex: 1, gap: 2 },
+    action: {
+      alignSelf: 'flex-start',
+      maxWidth: '100%',
+      paddingHorizontal: 0,
+      marginTop: -spacing.xs,
+      marginBottom: -spacing.md,
+    },
+  });
+}

@@ -1,0 +1,36 @@
+import type { PermissionStatus } from 'react-native-vision-camera';
+
+import type { Camera, CameraPermission } from '../../interfaces/Camera';
+import type { OperatingSystem } from '../operatingSystem';
+import { createAndroidQrScannerView } from './androidQrScannerView';
+import type { CameraLibrary } from './CameraLibrary';
+import { createCameraView } from './cameraView';
+import { createIosQrScannerView } from './iosQrScannerView';
+
+const PERMISSIONS: Record<PermissionStatus, CameraPermission> = {
+  authorized: 'granted',
+  denied: 'denied',
+  restricted: 'denied',
+  // Android also reports this after one denial, while it may still ask again.
+  'not-determined': 'undetermined',
+};
+
+export function createCamera(
+  library: CameraLibrary,
+  operatingSystem: OperatingSystem,
+): Camera {
+  const { VisionCamera } = library;
+
+  return {
+    CameraView: createCameraView(library),
+    QrScannerView:
+      operatingSystem === 'ios'
+        ? createIosQrScannerView(library)
+        : createAndroidQrScannerView(library),
+    getPermission: async () => PERMISSIONS[VisionCamera.cameraPermissionStatus],
+    async requestPermission() {
+      const isGranted = await VisionCamera.requestCameraPermission();
+      return isGranted ? 'granted' : 'denied';
+    },
+  };
+}

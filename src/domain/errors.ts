@@ -94,3 +94,13 @@ export function assertRule(
     throw new RuleViolationError(code, message);
   }
 }
+
+export function assertFound<Value>(
+  value: Value,
+  entity: string,
+  id: string,
+): asserts value is NonNullable<Value> {
+  if (value === null || value === undefined) {
+    throw new RecordNotFoundError(entity, id);
+  }
+}

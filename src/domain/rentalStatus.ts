@@ -1,5 +1,10 @@
 import type { Rental, RentalStatus } from './entities/rental';
-import type { Report, ReportType } from './entities/report';
+import {
+  isSignedReport,
+  type Report,
+  type ReportType,
+  type SignedReport,
+} from './entities/report';
 
 type ReportState = Pick<Report, 'type' | 'status'>;
 
@@ -22,6 +27,19 @@ export function deriveRentalStatus(
     return 'planned';
   }
   return rental.deleted && reports.length === 0 ? null : rental.status;
+}
+
+/**
+ * Finds the rental's check-in or check-out among `reports`, which are ordered by
+ * signing time, then id. A later signed report of that type is a duplicate.
+ */
+export function findPrimaryReport(
+  reports: Report[],
+  type: ReportType,
+): SignedReport | null {
+  return (
+    reports.filter(isSignedReport).find(report => report.type === type) ?? null
+  );
 }
 
 export interface Handover {

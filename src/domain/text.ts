@@ -22,9 +22,7 @@ const SEARCH_EQUIVALENTS: Record<string, string> = {
 
 /** Removes case, accents, spaces and hyphens, from both stored text and search terms. */
 export function normaliseSearchText(text: string): string {
-  const baseText = sanitiseText(text)
-    .normalize('NFKD')
-    .replace(COMBINING_MARKS, '')
+  const baseText = removeAccents(sanitiseText(text))
     .replace(SEARCH_SEPARATORS, '')
     .toLowerCase();
   return Array.from(
@@ -53,4 +51,8 @@ export function sanitiseStrings<Value>(value: Value): Value {
 
 export function collapseWhitespace(text: string): string {
   return text.trim().replace(/\s+/g, ' ');
+}
+
+export function removeAccents(text: string): string {
+  return text.normalize('NFKD').replace(COMBINING_MARKS, '');
 }

@@ -11,6 +11,34 @@ export function toLocalDate(
   timestamp: string,
   utcOffsetMinutes: number,
 ): string {
-  const localTimeMs = Date.parse(timestamp) + utcOffsetMinutes * MINUTE_MS;
-  return toTimestamp(localTimeMs).slice(0, 10);
+  return toWallTime(timestamp, utcOffsetMinutes).date;
+}
+
+/** A local date (`YYYY-MM-DD`) and time (`HH:mm`), with no UTC offset. */
+export interface WallTime {
+  date: string;
+  time: string;
+}
+
+export function toWallTime(
+  timestamp: string,
+  utcOffsetMinutes: number,
+): WallTime {
+  const localTimestamp = toTimestamp(
+    Date.parse(timestamp) + utcOffsetMinutes * MINUTE_MS,
+  );
+  return {
+    date: localTimestamp.slice(0, 10),
+    time: localTimestamp.slice(11, 16),
+  };
+}
+
+export function fromWallTime(
+  { date, time }: WallTime,
+  getUtcOffsetMinutes: (timeMs: number) => number,
+): string {
+  const wallTimeMs = Date.parse(`${date}T${time}:00.000Z`);
+  // The second pass corrects an offset read on the wrong side of a daylight-saving change.
+  const estimateMs = wallTimeMs - getUtcOffsetMinutes(wallTimeMs) * MINUTE_MS;
+  return toTimestamp(wallTimeMs - getUtcOffsetMinutes(estimateMs) * MINUTE_MS);
 }

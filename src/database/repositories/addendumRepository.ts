@@ -35,6 +35,13 @@ export async function findAddendumDraft(
   return row?.draft ?? null;
 }
 
+export async function listAddendumDrafts(
+  executor: Executor,
+): Promise<AddendumDraft[]> {
+  const rows = await executor.select().from(addendumDrafts);
+  return rows.map(row => row.draft);
+}
+
 export async function writeAddendumDraft(
   transaction: Executor,
   reportId: string,

@@ -3,7 +3,6 @@ import { and, desc, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import {
   isSignedReport,
   type Report,
-  type ReportType,
   type SignedReport,
 } from '../../domain/entities/report';
 import type { ReportSummary } from '../../domain/summaries';
@@ -23,20 +22,17 @@ export async function listRentalReports(
   return rows.map(row => row.record);
 }
 
-/**
- * Finds the rental's check-in or check-out: the earliest signed, then the lowest
- * id. Any other signed report of that type is a duplicate.
- */
-export async function findPrimaryReport(
+/** A rental is unfinished while it has a handover to come, a draft, or a report without its PDF. */
+export async function listReportsOfUnfinishedRentals(
   executor: Executor,
-  rentalId: string,
-  type: ReportType,
-): Promise<SignedReport | null> {
-  const rentalReports = await listRentalReports(executor, rentalId);
-  return (
-    rentalReports.filter(isSignedReport).find(report => report.type === type) ??
-    null
-  );
+): Promise<Report[]> {
+  const rows = await executor.select({ record: reports.record }).from(reports)
+    .where(sql`NOT deleted AND rental_id IN (
+      SELECT id FROM rentals WHERE status IN ('planned', 'active')
+      UNION SELECT rental_id FROM reports WHERE status = 'draft' AND deleted = 0
+      UNION SELECT rental_id FROM reports WHERE needs_pdf = 1
+    )`);
+  return rows.map(row => row.record);
 }
 
 export async function findLatestSignedReport(

@@ -7,6 +7,10 @@ import type {
 } from '../../domain/entities/vehicle';
 import type { PageRequest, VehicleSummary } from '../../domain/summaries';
 import { normaliseSearchText } from '../../domain/text';
+import {
+  groupEquipmentByZone,
+  type ZoneLayout,
+} from '../../domain/vehicleLayout';
 import type { Executor } from '../database';
 import { equipmentItems, vehicles, zones } from '../recordTables';
 import { containsTerm, vehicleCover } from './sqlFragments';
@@ -120,6 +124,26 @@ export async function listEquipmentItems(
     )
     .orderBy(equipmentItems.searchName, equipmentItems.id);
   return rows.map(row => row.record);
+}
+
+export async function readVehicleLayout(
+  executor: Executor,
+  vehicleId: string,
+): Promise<ZoneLayout[]> {
+  return groupEquipmentByZone(
+    await listZones(executor, vehicleId),
+    await listEquipmentItems(executor, vehicleId),
+  );
+}
+
+export async function listActiveVehicleIds(
+  executor: Executor,
+): Promise<string[]> {
+  const rows = await executor
+    .select({ id: vehicles.id })
+    .from(vehicles)
+    .where(eq(vehicles.archived, false));
+  return rows.map(row => row.id);
 }
 
 async function findSummary(

@@ -1,0 +1,48 @@
+import type { Executor } from '../../database/database';
+import { getRecord } from '../../database/repositories/recordRepository';
+import type { SignedRecord } from '../../domain/entities/records';
+import { getSignedReport } from '../reports/reportDocumentReader';
+
+export const PDF_MIME = 'application/pdf';
+
+/** Names one PDF. A differential belongs to its check-out, so `id` is that report's. */
+export interface PdfTarget {
+  kind: 'report' | 'differential' | 'addendum';
+  id: string;
+}
+
+export function getTargetRecord(
+  executor: Executor,
+  { kind, id }: PdfTarget,
+): Promise<SignedRecord> {
+  return kind === 'addendum'
+    ? getRecord(executor, 'addendum', id)
+    : getSignedReport(executor, id);
+}
+
+export function getTargetEntity({ kind }: PdfTarget): 'report' | 'addendum' {
+  return kind === 'addendum' ? 'addendum' : 'report';
+}
+
+export function findPdfMediaId(
+  record: SignedRecord,
+  { kind }: PdfTarget,
+): string | null {
+  return kind === 'differential' && 'diffPdfMediaId' in record
+    ? record.diffPdfMediaId
+    : record.pdfMediaId;
+}
+
+/** Lists the PDFs that `record` has once it is complete, in the order they are built. */
+export function listPdfTargets(record: SignedRecord): PdfTarget[] {
+  const { id } = record;
+  if (!('type' in record)) {
+    return [{ kind: 'addendum', id }];
+  }
+  return record.type === 'checkout'
+    ? [
+        { kind: 'report', id },
+        { kind: 'differential', id },
+      ]
+    : [{ kind: 'report', id }];
+}

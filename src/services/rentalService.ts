@@ -1,0 +1,169 @@
+import moment from 'moment/moment.js';
+
+import {
+  findRecord,
+  getRecord,
+} from '../database/repositories/recordRepository';
+import {
+  countRentals,
+  findRentalSummary,
+  listOverlappingRentals,
+  listRentalSummaries,
+} from '../database/repositories/rentalRepository';
+import { listRentalReports } from '../database/repositories/reportRepository';
+import type { Rental } from '../domain/entities/rental';
+import { isSignedReport } from '../domain/entities/report';
+import { assertFound, assertRule } from '../domain/errors';
+import {
+  summariseReport,
+  type PageRequest,
+  type RentalFilter,
+  type RentalSummary,
+  type ReportSummary,
+} from '../domain/summaries';
+import { toLocalDate } from '../domain/time';
+import type { Executor } from '../database/database';
+import { createRecordWriter } from './recordWriter';
+import type { ServiceContext } from './serviceContext';
+
+export type RentalInput = Omit<
+  Rental,
+  'id' | 'updatedAt' | 'deleted' | 'status'
+>;
+
+export interface RentalDetails extends RentalSummary {
+  /** Drafts, then signed reports in signing order. A second signed report of a type is a duplicate. */
+  reports: ReportSummary[];
+}
+
+/** Something that the user can accept before saving. */
+export type RentalWarning =
+  | { kind: 'overlap'; otherRental: RentalSummary }
+  | { kind: 'licenceExpiry'; licenceExpiry: string };
+
+export function createRentalService(context: ServiceContext) {
+  const { database, adapters } = context;
+  const { saveRecord, deleteRecord } = createRecordWriter(context);
+
+  function listRentals(
+    filter: RentalFilter,
+    page: PageRequest,
+  ): Promise<RentalSummary[]> {
+    return database.runQuery(executor =>
+      listRentalSummaries(executor, filter, page),
+    );
+  }
+
+  function getRentalCount(filter: RentalFilter): Promise<number> {
+    return database.runQuery(executor => countRentals(executor, filter));
+  }
+
+  function getRental(rentalId: string): Promise<RentalDetails> {
+    return database.runQuery(async executor => {
+      const summary = await findRentalSummary(executor, rentalId);
+      assertFound(summary, 'rental', rentalId);
+      const reports = await listRentalReports(executor, rentalId);
+      return {
+        ...summary,
+        reports: reports.map(report => summariseReport(report, summary)),
+      };
+    });
+  }
+
+  /** `rentalId` is the rental being edited, if any. */
+  function listWarnings(
+    input: RentalInput,
+    rentalId?: string,
+  ): Promise<RentalWarning[]> {
+    const utcOffsetMinutes = adapters.clock.getUtcOffsetMinutes(
+      Date.parse(input.endAt),
+    );
+    const returnDate = toLocalDate(input.endAt, utcOffsetMinutes);
+
+    return database.runQuery(async executor => {
+      const overlaps = await listOverlappingRentals(executor, input, rentalId);
+      const warnings = overlaps.map<RentalWarning>(otherRental => ({
+        kind: 'overlap',
+        otherRental,
+      }));
+      const licenceExpiry = (
+        await findRecord(executor, 'renter', input.renterId)
+      )?.licenceExpiry;
+      if (licenceExpiry && moment(licenceExpiry).isBefore(returnDate)) {
+        warnings.push({ kind: 'licenceExpiry', licenceExpiry });
+      }
+      return warnings;
+    });
+  }
+
+  async function createRental(input: RentalInput): Promise<string> {
+    const id = adapters.random.createUuid();
+    await database.runTransaction(transaction =>
+      saveRecord(transaction, 'rental', { ...input, id, status: 'planned' }),
+    );
+    return id;
+  }
+
+  function updateRental(
+    rentalId: string,
+    changes: Partial<RentalInput>,
+  ): Promise<void> {
+    return database.runTransaction(async transaction => {
+      const previous = await getRecord(transaction, 'rental', rentalId);
+      const rental = { ...previous, ...changes };
+      if (
+        rental.vehicleId !== previous.vehicleId ||
+        rental.renterId !== previous.renterId
+      ) {
+        await assertRentalHasNoReports(transaction, rentalId);
+      }
+      await saveRecord(transaction, 'rental', rental);
+    });
+  }
+
+  function cancelRental(rentalId: string): Promise<void> {
+    return database.runTransaction(async transaction => {
+      const rental = await getRecord(transaction, 'rental', rentalId);
+      const reports = await listRentalReports(transaction, rentalId);
+      assertRule(
+        !reports.some(isSignedReport),
+        'rentalNotPlanned',
+        `rental ${rentalId} has a signed report`,
+      );
+      await saveRecord(transaction, 'rental', {
+        ...rental,
+        status: 'cancelled',
+      });
+    });
+  }
+
+  function deleteRental(rentalId: string): Promise<void> {
+    return database.runTransaction(async transaction => {
+      await assertRentalHasNoReports(transaction, rentalId);
+      await deleteRecord(transaction, 'rental', rentalId);
+    });
+  }
+
+  return {
+    listRentals,
+    getRentalCount,
+    getRental,
+    listWarnings,
+    createRental,
+    updateRental,
+    cancelRental,
+    deleteRental,
+  };
+}
+
+async function assertRentalHasNoReports(
+  executor: Executor,
+  rentalId: string,
+): Promise<void> {
+  const reports = await listRentalReports(executor, rentalId);
+  assertRule(
+    reports.length === 0,
+    'rentalHasReports',
+    `rental ${rentalId} has ${reports.length} reports`,
+  );
+}

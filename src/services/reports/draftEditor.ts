@@ -1,0 +1,80 @@
+import type { Executor } from '../../database/database';
+import { getRecord } from '../../database/repositories/recordRepository';
+import type { DraftContent, DraftReport } from '../../domain/entities/report';
+import { assertRule, ReportLockedError } from '../../domain/errors';
+import { findCoverPhoto } from '../../domain/zoneStatus';
+import { createRecordWriter } from '../recordWriter';
+import type { ServiceContext } from '../serviceContext';
+
+/** What is entered on the renter's step does not invalidate the owner's signature. */
+const RENTER_STEP_FIELDS = { language: null, renterComment: null };
+
+export interface DraftEditor {
+  getOwnDraft(executor: Executor, reportId: string): Promise<DraftReport>;
+  /** Applies the fields that `buildChanges` returns, in one transaction. */
+  editDraft(
+    reportId: string,
+    buildChanges: (content: DraftContent) => Partial<DraftContent>,
+  ): Promise<void>;
+}
+
+export async function getDraft(
+  executor: Executor,
+  reportId: string,
+): Promise<DraftReport> {
+  const report = await getRecord(executor, 'report', reportId);
+  if (report.status !== 'draft') {
+    throw new ReportLockedError(reportId);
+  }
+  return report;
+}
+
+export function createDraftEditor(context: ServiceContext): DraftEditor {
+  const { database, deviceId } = context;
+  const { saveRecord } = createRecordWriter(context);
+
+  /** Accepts a tombstone: if another device deleted the draft mid-inspection, the next edit restores it. */
+  async function getOwnDraft(
+    executor: Executor,
+    reportId: string,
+  ): Promise<DraftReport> {
+    const draft = await getDraft(executor, reportId);
+    assertRule(
+      draft.authorDeviceId === deviceId,
+      'draftOnOtherDevice',
+      `draft ${reportId} belongs to device ${draft.authorDeviceId}`,
+    );
+    return draft;
+  }
+
+  return {
+    getOwnDraft,
+
+    editDraft: (reportId, buildChanges) =>
+      database.runTransaction(async transaction => {
+        const draft = await getOwnDraft(transaction, reportId);
+        const previous = draft.draftContent;
+        const next = { ...previous, ...buildChanges(previous) };
+        if (isSameJson(previous, next)) {
+          return;
+        }
+        const keepsSignature = isSameJson(
+          { ...previous, ...RENTER_STEP_FIELDS },
+          { ...next, ...RENTER_STEP_FIELDS },
+        );
+        const keepsCover =
+          findCoverPhoto(previous)?.id === findCoverPhoto(next)?.id;
+        await saveRecord(transaction, 'report', {
+          ...draft,
+          cover: keepsCover ? draft.cover : null,
+          draftContent: keepsSignature
+            ? next
+            : { ...next, ownerSignature: null },
+        });
+      }),
+  };
+}
+
+function isSameJson(first: object, second: object): boolean {
+  return JSON.stringify(first) === JSON.stringify(second);
+}

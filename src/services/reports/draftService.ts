@@ -1,0 +1,164 @@
+import type { Executor } from '../../database/database';
+import { listAddenda } from '../../database/repositories/addendumRepository';
+import { getRecord } from '../../database/repositories/recordRepository';
+import {
+  findLatestSignedReport,
+  listRentalReports,
+} from '../../database/repositories/reportRepository';
+import { readVehicleLayout } from '../../database/repositories/vehicleRepository';
+import { createDraftContent } from '../../domain/draftCreation';
+import type { Rental } from '../../domain/entities/rental';
+import {
+  isDraftReport,
+  type DraftReport,
+  type Report,
+  type ReportType,
+} from '../../domain/entities/report';
+import { assertFound, assertRule } from '../../domain/errors';
+import {
+  deriveRentalStatus,
+  findPrimaryReport,
+} from '../../domain/rentalStatus';
+import { toTimestamp } from '../../domain/time';
+import { createRecordWriter } from '../recordWriter';
+import type { ServiceContext } from '../serviceContext';
+import { createDraftEditor, getDraft } from './draftEditor';
+
+/** Starts, takes over and deletes drafts. */
+export function createDraftService(context: ServiceContext) {
+  const { database, deviceId } = context;
+  const { clock, locationProvider, random } = context.adapters;
+  const { saveRecord, deleteRecord } = createRecordWriter(context);
+  const { editDraft } = createDraftEditor(context);
+
+  /** Returns the id of an editable draft, reusing the rental's draft of that `type` if it has one. */
+  function startDraft(rentalId: string, type: ReportType): Promise<string> {
+    return database.runTransaction(async transaction => {
+      const rental = await getRecord(transaction, 'rental', rentalId);
+      const reports = await listRentalReports(transaction, rentalId);
+      assertReportCanStart(rental, reports, type);
+
+      const drafts = reports
+        .filter(isDraftReport)
+        .filter(draft => draft.type === type);
+      const draft =
+        drafts.find(({ authorDeviceId }) => authorDeviceId === deviceId) ??
+        drafts[0];
+      return draft
+        ? takeOverDraft(transaction, draft)
+        : createDraft(transaction, rental, reports, type);
+    });
+  }
+
+  /** Returns the id under which this device can edit the draft. */
+  function continueDraft(reportId: string): Promise<string> {
+    return database.runTransaction(async transaction =>
+      takeOverDraft(transaction, await getDraft(transaction, reportId)),
+    );
+  }
+
+  function deleteDraft(reportId: string): Promise<void> {
+    return database.runTransaction(transaction =>
+      deleteRecord(transaction, 'report', reportId),
+    );
+  }
+
+  /** Runs in the background for each new draft. The user can also repeat it. */
+  async function recordLocation(reportId: string): Promise<void> {
+    const coordinates = await locationProvider.requestCoordinates();
+    const report = await database.runQuery(executor =>
+      getRecord(executor, 'report', reportId),
+    );
+    if (coordinates && isDraftReport(report) && !report.deleted) {
+      // A late position must not clear a signature.
+      await editDraft(reportId, content =>
+        content.ownerSignature ? {} : coordinates,
+      );
+    }
+  }
+
+  /** A draft has one writer, so another device's draft is copied and the original deleted. */
+  async function takeOverDraft(
+    transaction: Executor,
+    draft: DraftReport,
+  ): Promise<string> {
+    if (draft.authorDeviceId === deviceId) {
+      return draft.id;
+    }
+    const id = random.createUuid();
+    await saveRecord(transaction, 'report', {
+      ...draft,
+      id,
+      authorDeviceId: deviceId,
+    });
+    await deleteRecord(transaction, 'report', draft.id);
+    return id;
+  }
+
+  async function createDraft(
+    transaction: Executor,
+    rental: Rental,
+    reports: Report[],
+    type: ReportType,
+  ): Promise<string> {
+    const layout = await readVehicleLayout(transaction, rental.vehicleId);
+    assertFound(layout[0], 'zones of vehicle', rental.vehicleId);
+    const previous =
+      type === 'checkout'
+        ? findPrimaryReport(reports, 'checkin')
+        : await findLatestSignedReport(transaction, rental.vehicleId);
+    const nowMs = clock.getTimeMs();
+    const id = random.createUuid();
+
+    await saveRecord(transaction, 'report', {
+      id,
+      rentalId: rental.id,
+      type,
+      authorDeviceId: deviceId,
+      cover: null,
+      status: 'draft',
+      draftContent: createDraftContent({
+        type,
+        rental,
+        vehicle: await getRecord(transaction, 'vehicle', rental.vehicleId),
+        layout,
+        previous: previous?.signedContent ?? null,
+        previousAddenda: previous
+          ? await listAddenda(transaction, previous.id)
+          : [],
+        startedAt: toTimestamp(nowMs),
+        utcOffsetMinutes: clock.getUtcOffsetMinutes(nowMs),
+        createUuid: random.createUuid,
+      }),
+    });
+    // On failure the draft keeps no location, which its screens and PDF state.
+    recordLocation(id).catch(() => undefined);
+    return id;
+  }
+
+  return { startDraft, continueDraft, deleteDraft, recordLocation };
+}
+
+function assertReportCanStart(
+  rental: Rental,
+  reports: Report[],
+  type: ReportType,
+): void {
+  const status = deriveRentalStatus(rental, reports);
+  assertFound(status, 'rental', rental.id);
+  assertRule(
+    status !== 'cancelled',
+    'rentalCancelled',
+    `rental ${rental.id} is cancelled`,
+  );
+  assertRule(
+    !findPrimaryReport(reports, type),
+    'reportAlreadySigned',
+    `rental ${rental.id} already has a signed ${type}`,
+  );
+  assertRule(
+    type === 'checkin' || status === 'active',
+    'checkinNotFinalised',
+    `rental ${rental.id} must be active for a checkout, received ${status}`,
+  );
+}

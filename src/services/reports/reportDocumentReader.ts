@@ -1,0 +1,74 @@
+import type { Executor } from '../../database/database';
+import { listAddenda } from '../../database/repositories/addendumRepository';
+import { getRecord } from '../../database/repositories/recordRepository';
+import {
+  isSignedReport,
+  type Report,
+  type ReportDocument,
+  type SignedReport,
+} from '../../domain/entities/report';
+import { assertRule } from '../../domain/errors';
+import { buildCheckinBaseline } from '../../domain/odometer';
+import { assembleDraftDocument } from '../../domain/reportDocument';
+import type { Texts } from '../../interfaces/Texts';
+import { readBranding } from '../brandingService';
+
+export async function getSignedReport(
+  executor: Executor,
+  reportId: string,
+): Promise<SignedReport> {
+  const report = await getRecord(executor, 'report', reportId);
+  assertRule(
+    isSignedReport(report),
+    'reportNotSigned',
+    `report ${reportId} is a draft`,
+  );
+  return report;
+}
+
+/** Returns the plate that the report's photos are stamped with. */
+export async function readPlate(
+  executor: Executor,
+  report: Report,
+): Promise<string> {
+  if (isSignedReport(report)) {
+    return report.signedContent.vehicle.plate;
+  }
+  const { vehicleId } = await getRecord(executor, 'rental', report.rentalId);
+  return (await getRecord(executor, 'vehicle', vehicleId)).plate;
+}
+
+/** Returns a signed report's content, or assembles a draft's from the current records. */
+export async function readReportDocument(
+  executor: Executor,
+  report: Report,
+  texts: Texts,
+): Promise<ReportDocument> {
+  if (isSignedReport(report)) {
+    return report.signedContent;
+  }
+  const { checkinReportId, language } = report.draftContent;
+  const rental = await getRecord(executor, 'rental', report.rentalId);
+  const checkin = checkinReportId
+    ? await getSignedReport(executor, checkinReportId)
+    : null;
+  const agreedTerms = checkin?.signedContent.rental;
+
+  return assembleDraftDocument(report, {
+    // A return is settled at the default rates that the renter signed, not at today's.
+    rental: agreedTerms
+      ? {
+          ...rental,
+          currency: agreedTerms.currency,
+          rates: rental.rates ?? agreedTerms.rates,
+        }
+      : rental,
+    vehicle: await getRecord(executor, 'vehicle', rental.vehicleId),
+    renter: await getRecord(executor, 'renter', rental.renterId),
+    branding: await readBranding(executor),
+    checkin:
+      checkin &&
+      buildCheckinBaseline(checkin, await listAddenda(executor, checkin.id)),
+    defaultLegalNoticesText: texts.getDefaultLegalNotices(language),
+  });
+}

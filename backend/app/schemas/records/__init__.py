@@ -1,0 +1,32 @@
+"""The synced records, mirroring the zod schemas in `src/domain/entities/`.
+
+They are `TypedDict`s because the server validates a payload and then stores the original,
+unknown fields included. It never needs a model instance.
+"""
+
+from typing import Literal
+
+from typing_extensions import TypeAliasType
+
+from app.schemas.records.addendum import Addendum
+from app.schemas.records.branding import Branding
+from app.schemas.records.rental import Rental, Renter
+from app.schemas.records.report import DraftReport, SignedReport
+from app.schemas.records.vehicle import EquipmentItem, Vehicle, Zone
+
+Entity = Literal[
+    "branding", "vehicle", "zone", "equipmentItem", "renter", "rental", "report", "addendum"
+]
+
+SyncedRecord = TypeAliasType(
+    "SyncedRecord",
+    Branding
+    | Vehicle
+    | Zone
+    | EquipmentItem
+    | Renter
+    | Rental
+    | DraftReport
+    | SignedReport
+    | Addendum,
+)

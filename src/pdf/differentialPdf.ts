@@ -1,24 +1,170 @@
+import { compareReports, isZoneChanged } from '../domain/comparison';
 import type { Photo } from '../domain/entities/photo';
 import type { SignedContent, SignedReport } from '../domain/entities/report';
+import { formatTimestamp } from '../i18n/dateFormat';
+import { buildChangedZoneSection } from './differential/changedZones';
 import {
-  buildSummaryPdf,
+  buildEquipmentChangesSection,
+  buildLevelChangesSection,
+} from './differential/changeTables';
+import {
+  buildOtherPhotosSection,
+  buildUnchangedZonesSection,
+} from './differential/photoTables';
+import { buildDifferenceSection } from './differential/readings';
+import { listComparedSubjects } from './differential/subjects';
+import { pairSections, type Section } from './layout/sections';
+import { joinParts } from './layout/text';
+import {
+  buildEvidenceSection,
+  buildFooterText,
+  getPhotoSubject,
+} from './parts/evidence';
+import { buildLegalSections, buildTextSection } from './parts/headings';
+import { buildIdentitySection, describeLocation } from './parts/identityCards';
+import { buildOdometerCorrectionSection } from './parts/odometerCorrection';
+import { buildPageHeaders } from './parts/pageHeaders';
+import { buildSettlementSection } from './parts/settlement';
+import {
+  buildDeclarationSection,
+  buildRenterCommentSection,
+  buildSignatureCards,
+  listReportSigners,
+} from './parts/signatures';
+import {
+  assemblePdf,
+  createPdfContext,
+  type PdfContext,
   type PdfDocument,
   type PdfImages,
 } from './pdfDocument';
 
+/** Uses the check-out's language, branding and signatures. */
 export function buildDifferentialPdf(
   checkin: SignedReport,
   checkout: SignedReport,
-  _images: PdfImages,
+  images: PdfImages,
 ): PdfDocument {
-  return buildSummaryPdf([checkin.fingerprint, checkout.fingerprint]);
+  const content = checkout.signedContent;
+  const context = createPdfContext(content, images);
+  const header = {
+    branding: content.branding,
+    title: context.t('domain.comparison'),
+    subtitle: describePeriod(checkin.signedContent, content, context),
+    plate: content.vehicle.plate,
+  };
+  return assemblePdf(
+    {
+      ...buildPageHeaders(header, context),
+      sections: [
+        ...buildComparisonSections(checkin.signedContent, content, context),
+        ...buildLegalSections(content, context),
+        buildDifferentialEvidence(checkin, checkout, context),
+      ],
+      signatures: buildSignatureCards(
+        listReportSigners(content, context),
+        context,
+      ),
+      footerText: buildFooterText(checkout, context),
+    },
+    context,
+  );
 }
 
+/** Lists the photos that `buildDifferentialPdf` prints: zones, changed equipment and dashboards. */
 export function listDifferentialPhotos(
   checkin: SignedContent,
   checkout: SignedContent,
 ): Photo[] {
-  return [...checkin.photos, ...checkout.photos].filter(
-    photo => photo.kind === 'zone',
+  const { zones, changedEquipment, dashboard } = listComparedSubjects(
+    compareReports(checkin, checkout),
+    checkin,
+    checkout,
+  );
+  return [...zones, ...changedEquipment, dashboard].flatMap(({ photos }) => [
+    ...photos.before,
+    ...photos.after,
+  ]);
+}
+
+function buildComparisonSections(
+  checkin: SignedContent,
+  checkout: SignedContent,
+  context: PdfContext,
+): Section[] {
+  const comparison = compareReports(checkin, checkout);
+  const subjects = listComparedSubjects(comparison, checkin, checkout);
+  return [
+    buildDeclarationSection(checkout, context),
+    buildIdentitySection(
+      checkout,
+      describeLocation(checkout, context),
+      context,
+    ),
+    buildDifferenceSection(comparison, checkout, context),
+    buildOdometerCorrectionSection(checkout, context),
+    buildRenterCommentSection(checkout, context),
+    ...subjects.zones
+      .filter(isZoneChanged)
+      .map(zone => buildChangedZoneSection(zone, context)),
+    ...pairSections(
+      buildEquipmentChangesSection(comparison, context),
+      buildSettlementSection(checkout, context),
+    ),
+    buildLevelChangesSection(comparison, context),
+    buildUnchangedZonesSection(
+      subjects.zones.filter(zone => !isZoneChanged(zone)),
+      context,
+    ),
+    buildOtherPhotosSection(subjects, context),
+    ...[checkin, checkout].map(({ type, remarks }) =>
+      buildTextSection(context.t(`pdf.remarksAt.${type}`), remarks, context),
+    ),
+  ];
+}
+
+function describePeriod(
+  checkin: SignedContent,
+  checkout: SignedContent,
+  { t, language }: PdfContext,
+): string {
+  const [start, end] = [checkin, checkout].map(
+    ({ startedAt, utcOffsetMinutes }) =>
+      formatTimestamp(startedAt, 'shortDate', { language, utcOffsetMinutes }),
+  );
+  return t('pdf.dateRange', { start, end });
+}
+
+function buildDifferentialEvidence(
+  checkin: SignedReport,
+  checkout: SignedReport,
+  context: PdfContext,
+): Section {
+  const { t } = context;
+  const reports = [checkin, checkout];
+  const printedPhotos = new Set(
+    listDifferentialPhotos(checkin.signedContent, checkout.signedContent),
+  );
+  const photos = reports.flatMap(({ signedContent }) =>
+    signedContent.photos
+      .filter(photo => printedPhotos.has(photo))
+      .map(photo => ({
+        photo,
+        title: joinParts([
+          t(`domain.handover.${signedContent.type}`),
+          getPhotoSubject(photo, signedContent, context),
+        ]),
+      })),
+  );
+  return buildEvidenceSection(
+    {
+      records: reports.map(record => ({
+        record,
+        title: t(`pdf.title.${record.type}`),
+      })),
+      photos,
+      signers: listReportSigners(checkout.signedContent, context),
+    },
+    context,
   );
 }

@@ -1,4 +1,28 @@
-import { markup } from './html';
+import type { TFunction } from 'i18next';
+
+import type { MediaReference } from '../domain/entities/fields';
+import { getTranslator } from '../i18n';
+import type { DateContext } from '../i18n/dateFormat';
+import { markup, type Html } from './html';
+import {
+  addSpaceAbove,
+  buildRow,
+  buildSpacer,
+  EMPTY_BLOCK,
+  limitHeight,
+  stackBoxes,
+  type Block,
+  type Box,
+} from './layout/blocks';
+import { paginateSections, SECTION_GAP_PX } from './layout/pagination';
+import type { Section } from './layout/sections';
+import { buildValueColumn } from './layout/table';
+import { buildText } from './layout/text';
+import {
+  buildStyleSheet,
+  CONTENT_HEIGHT_PX,
+  CONTENT_WIDTH_PX,
+} from './layout/theme';
 
 /**
  * Maps a `mediaId` to its `data:` URI, or to null when the user has confirmed
@@ -11,10 +35,117 @@ export interface PdfDocument {
   pageCount: number;
 }
 
-export function buildSummaryPdf(lines: string[]): PdfDocument {
-  const paragraphs = lines.map(line => markup`<p>${line}</p>`);
-  return {
-    html: markup`<!DOCTYPE html><meta charset="utf-8">${paragraphs}`.toString(),
-    pageCount: 1,
-  };
+export interface PdfContext extends DateContext {
+  t: TFunction;
+  images: PdfImages;
+}
+
+export interface PdfLayout {
+  /** The title in the file's metadata. */
+  title: string;
+  firstPageHeader: Block;
+  laterPageHeader: Block;
+  sections: Section[];
+  /** Printed at the bottom of the first page. */
+  signatures?: Block;
+  footerText: string;
+}
+
+interface PageContent extends Box {
+  sections: Section[];
+}
+
+const MAX_FIRST_HEADER_HEIGHT_PX = 220;
+const MAX_LATER_HEADER_HEIGHT_PX = 100;
+const MAX_SIGNATURES_HEIGHT_PX = 220;
+
+export function createPdfContext(
+  { language, utcOffsetMinutes }: DateContext,
+  images: PdfImages,
+): PdfContext {
+  return { language, utcOffsetMinutes, images, t: getTranslator(language) };
+}
+
+export function getImageUri(
+  { mediaId }: MediaReference,
+  { images }: PdfContext,
+): string | null {
+  const uri = images.get(mediaId);
+  if (uri === null || uri?.startsWith('data:')) {
+    return uri;
+  }
+  throw new Error(`images has no data: URI for mediaId ${mediaId}`);
+}
+
+export function assemblePdf(
+  layout: PdfLayout,
+  { t, language }: PdfContext,
+): PdfDocument {
+  const pages = layOutPages(layout);
+  const pageCount = pages.length;
+  const body = pages.map((page, index) =>
+    renderPage(
+      page,
+      layout.footerText,
+      t('pdf.page', { pageNumber: index + 1, pageCount }),
+    ),
+  );
+  const head = markup`<meta charset="utf-8"><title>${layout.title}</title><style>${buildStyleSheet()}</style>`;
+  const html = markup`<!DOCTYPE html><html lang="${language}"><head>${head}</head><body>${body}</body></html>`;
+  return { html: html.toString(), pageCount };
+}
+
+/** Returns the number of the page on which `section` starts. */
+export function findPageNumber(layout: PdfLayout, section: Section): number {
+  return (
+    layOutPages(layout).findIndex(page => page.sections.includes(section)) + 1
+  );
+}
+
+function layOutPages(layout: PdfLayout): PageContent[] {
+  const firstHeader = layOutFullWidth(
+    layout.firstPageHeader,
+    MAX_FIRST_HEADER_HEIGHT_PX,
+  );
+  const laterHeader = layOutFullWidth(
+    layout.laterPageHeader,
+    MAX_LATER_HEADER_HEIGHT_PX,
+  );
+  const signatures = layOutFullWidth(
+    layout.signatures
+      ? addSpaceAbove(SECTION_GAP_PX, layout.signatures)
+      : EMPTY_BLOCK,
+    MAX_SIGNATURES_HEIGHT_PX,
+  );
+  const pages = paginateSections(layout.sections, {
+    firstPageHeightPx:
+      CONTENT_HEIGHT_PX - firstHeader.heightPx - signatures.heightPx,
+    laterPageHeightPx: CONTENT_HEIGHT_PX - laterHeader.heightPx,
+  });
+
+  return pages.map(({ fragments, freeHeightPx }, index) => ({
+    ...stackBoxes(
+      index === 0
+        ? [
+            firstHeader,
+            ...fragments,
+            buildSpacer(freeHeightPx)(CONTENT_WIDTH_PX),
+            signatures,
+          ]
+        : [laterHeader, ...fragments],
+    ),
+    sections: fragments.map(fragment => fragment.section),
+  }));
+}
+
+function layOutFullWidth(block: Block, maxHeightPx: number): Box {
+  return limitHeight(block, maxHeightPx)(CONTENT_WIDTH_PX);
+}
+
+function renderPage(content: Box, footerText: string, pageLabel: string): Html {
+  const footer = buildRow([
+    { block: buildText(footerText, 'detail') },
+    buildValueColumn(pageLabel, 'detail'),
+  ])(CONTENT_WIDTH_PX);
+  return markup`<div class="page"><div class="content">${content.html}</div><footer>${footer.html}</footer></div>`;
 }

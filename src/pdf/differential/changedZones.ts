@@ -1,0 +1,97 @@
+import type { ZoneChange, ZoneComparison } from '../../domain/comparison';
+import { collapseWhitespace } from '../../domain/text';
+import { translateZoneName } from '../../i18n/domainText';
+import { addSpaceAbove } from '../layout/blocks';
+import type { Flow, Section } from '../layout/sections';
+import { buildParagraphs, joinParts } from '../layout/text';
+import { describeKnownDamage } from '../parts/entryText';
+import { buildHeadings } from '../parts/headings';
+import { LARGE_PHOTO_SIZE, PHOTO_ROW_GAP_PX } from '../parts/photoRows';
+import {
+  ZONE_STATUS_APPEARANCES,
+  type StatusAppearance,
+} from '../parts/status';
+import type { PdfContext } from '../pdfDocument';
+import { buildColumnLabels, buildPhotoPairs } from './columns';
+import type { ComparedZone } from './subjects';
+
+const CHANGE_APPEARANCES: Record<ZoneChange, StatusAppearance> = {
+  newDamage: ZONE_STATUS_APPEARANCES.newDamage,
+  noteChanged: { tone: 'warning', icon: 'info' },
+  recordedInAddendum: ZONE_STATUS_APPEARANCES.knownDamage,
+  repaired: ZONE_STATUS_APPEARANCES.repaired,
+  onlyInCheckout: { tone: 'info', icon: 'info' },
+  onlyInCheckin: { tone: 'info', icon: 'info' },
+  unchanged: ZONE_STATUS_APPEARANCES.ok,
+};
+
+export function buildChangedZoneSection(
+  zone: ComparedZone,
+  context: PdfContext,
+): Section {
+  const appearance = CHANGE_APPEARANCES[zone.change];
+  const photoPairs: Flow = (widthPx, photoScale) =>
+    buildPhotoPairs(
+      zone.photos,
+      LARGE_PHOTO_SIZE.maxHeightPx * photoScale,
+      context,
+    ).map((pair, index) =>
+      addSpaceAbove(index === 0 ? 2 : PHOTO_ROW_GAP_PX, pair)(widthPx),
+    );
+  return {
+    ...buildHeadings(translateZoneName(zone.name, context.language), context, {
+      status: { ...appearance, text: describeChange(zone, context) },
+      columnLabels: buildColumnLabels(context),
+    }),
+    frameTone: appearance.tone,
+    content: [photoPairs, ...buildComparedNotes(zone, context)],
+  };
+}
+
+/** Prints a note once when it is the only one or both reports agree, and labels each otherwise. */
+export function buildComparedNotes(
+  { before, after }: ZoneComparison,
+  context: PdfContext,
+): Flow[] {
+  const { t } = context;
+  const beforeNote = before?.note.trim() ?? '';
+  const afterNote = after?.note.trim() ?? beforeNote;
+  if (
+    beforeNote !== '' &&
+    collapseWhitespace(beforeNote) !== collapseWhitespace(afterNote)
+  ) {
+    return [
+      buildParagraphs(`${t('pdf.noteAt.checkin')} ${beforeNote}`, 'body', {
+        tone: 'muted',
+      }),
+      buildParagraphs(
+        `${t('pdf.noteAt.checkout')} ${afterNote || t('pdf.noNote')}`,
+        'body',
+      ),
+    ];
+  }
+  return [
+    buildParagraphs(afterNote, 'body'),
+    buildParagraphs(
+      describeKnownDamage(after?.knownDamage ?? null, afterNote, context),
+      'detail',
+    ),
+  ];
+}
+
+/** `New damage: OK to Damaged`, or `Only in the check-out · Damaged`. */
+function describeChange(
+  { change, before, after }: ZoneComparison,
+  { t }: PdfContext,
+): string {
+  const changeText = t(`domain.zoneChange.${change}`);
+  const [start, end] = [before?.condition, after?.condition].map(
+    condition => condition && t(`domain.condition.${condition}`),
+  );
+  if (!start || !end) {
+    return joinParts([changeText, start, end]);
+  }
+  return start === end
+    ? changeText
+    : t('pdf.conditionChange', { change: changeText, start, end });
+}

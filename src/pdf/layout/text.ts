@@ -1,0 +1,79 @@
+import { markup } from '../html';
+import { buildSpacer, stackBoxes, type Block, type Box } from './blocks';
+import { breakLines } from './lineBreaking';
+import type { Flow } from './sections';
+import { TEXT_STYLES, type TextStyleName, type Tone } from './theme';
+
+export interface TextOptions {
+  tone?: Tone;
+  align?: 'center' | 'right';
+}
+
+const PARAGRAPH_GAP_PX = 7;
+const MIN_LINES_PER_PAGE = 2;
+
+export function buildText(
+  text: string,
+  styleName: TextStyleName,
+  options: TextOptions = {},
+): Block {
+  return widthPx =>
+    renderLines(breakLines(text, styleName, widthPx), styleName, options);
+}
+
+/** Text that may continue over pages, leaving no single line of a paragraph on one. */
+export function buildParagraphs(
+  text: string,
+  styleName: TextStyleName,
+  options: TextOptions = {},
+): Flow {
+  return widthPx =>
+    breakLines(text, styleName, widthPx)
+      .join('\n')
+      .split('\n\n')
+      .filter(paragraph => paragraph !== '')
+      .flatMap(paragraph =>
+        groupLines(paragraph.split('\n')).map((lines, index) => {
+          const box = renderLines(lines, styleName, options);
+          return index === 0
+            ? stackBoxes([buildSpacer(PARAGRAPH_GAP_PX)(widthPx), box])
+            : box;
+        }),
+      );
+}
+
+/** Joins the parts that have a value: `Ducato · 2024 · Diesel`. */
+export function joinParts(
+  parts: (string | number | false | null | undefined)[],
+  separator = ' · ',
+): string {
+  return parts.filter(Boolean).join(separator);
+}
+
+/** The last group takes the remainder. */
+function groupLines(lines: string[]): string[][] {
+  const groupCount = Math.max(1, Math.floor(lines.length / MIN_LINES_PER_PAGE));
+  return Array.from({ length: groupCount }, (_, index) =>
+    lines.slice(
+      index * MIN_LINES_PER_PAGE,
+      index === groupCount - 1
+        ? lines.length
+        : (index + 1) * MIN_LINES_PER_PAGE,
+    ),
+  );
+}
+
+function renderLines(
+  lines: string[],
+  styleName: TextStyleName,
+  { tone, align }: TextOptions,
+): Box {
+  const className = joinParts([styleName, tone, align], ' ');
+  return {
+    html:
+      lines.length === 0
+        ? markup``
+        : markup`<p class="${className}">${lines.join('\n')}</p>`,
+    heightPx: lines.length * TEXT_STYLES[styleName].lineHeightPx,
+  };
+}

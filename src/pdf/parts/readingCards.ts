@@ -1,0 +1,36 @@
+import { markup } from '../html';
+import { buildCardRow, stackBlocks, type Block } from '../layout/blocks';
+import type { Section } from '../layout/sections';
+import { buildText } from '../layout/text';
+import { measureTextWidthPx } from '../layout/textWidth';
+import { TEXT_STYLES, type Tone } from '../layout/theme';
+
+export interface Reading {
+  label: string;
+  value: string;
+  detail: string;
+  tone?: Tone;
+}
+
+export function buildReadingsSection(readings: Reading[]): Section {
+  const cards = readings.map(reading =>
+    stackBlocks([
+      buildText(reading.label, 'label'),
+      buildValue(reading),
+      buildText(reading.detail, 'detail'),
+    ]),
+  );
+  return { content: [buildCardRow(cards)] };
+}
+
+/** A long value shrinks, because a number must not wrap. */
+function buildValue({ value, tone = 'ink' }: Reading): Block {
+  const { sizePx, lineHeightPx } = TEXT_STYLES.reading;
+  return widthPx => {
+    const scale = Math.min(1, widthPx / measureTextWidthPx(value, 'reading'));
+    return {
+      html: markup`<p class="reading ${tone}" style="font-size:${Math.floor(sizePx * scale)}px">${value}</p>`,
+      heightPx: lineHeightPx,
+    };
+  };
+}

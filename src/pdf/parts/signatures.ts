@@ -1,0 +1,99 @@
+import type { SignedContent } from '../../domain/entities/report';
+import type { Signature } from '../../domain/entities/snapshot';
+import { formatTimestamp } from '../../i18n/dateFormat';
+import { markup } from '../html';
+import { buildCardRow, stackBlocks, type Block } from '../layout/blocks';
+import type { Section } from '../layout/sections';
+import { buildParagraphs, buildText, joinParts } from '../layout/text';
+import { getImageUri, type PdfContext } from '../pdfDocument';
+import { buildHeadings, buildTextSection } from './headings';
+
+export interface Signer {
+  role: string;
+  signature: Signature;
+}
+
+export const SIGNATURE_AREA_HEIGHT_PX = 56;
+const SIGNATURE_IMAGE_HEIGHT_PX = 48;
+
+export function listReportSigners(
+  { ownerSignature, renterSignature, declaration }: SignedContent,
+  { t }: PdfContext,
+): Signer[] {
+  const signers: Signer[] = [
+    { role: t('domain.owner'), signature: ownerSignature },
+  ];
+  if (renterSignature) {
+    signers.push({ role: t('domain.renter'), signature: renterSignature });
+  }
+  if (declaration) {
+    signers.push({ role: t('pdf.witness'), signature: declaration.signature });
+  }
+  return signers;
+}
+
+export function buildSignatureCards(
+  signers: Signer[],
+  context: PdfContext,
+): Block {
+  return buildCardRow(
+    signers.map(({ role, signature }) =>
+      stackBlocks([
+        buildText(joinParts([role, signature.signerName]), 'label'),
+        buildSignatureImage(signature, context),
+        buildText(
+          context.t('pdf.signedAt', {
+            time: formatTimestamp(signature.signedAt, 'dateTime', context),
+          }),
+          'detail',
+        ),
+      ]),
+    ),
+  );
+}
+
+/** States that the renter did not sign, why, and who declared it. */
+export function buildDeclarationSection(
+  { declaration }: SignedContent,
+  context: PdfContext,
+): Section {
+  if (!declaration) {
+    return { content: [] };
+  }
+  const { t } = context;
+  const { reason, explanation, signature } = declaration;
+  const statement = t(`pdf.declaration.${reason}`, {
+    name: signature.signerName,
+  });
+  return {
+    ...buildHeadings(t(`domain.renterDidNotSign.${reason}`), context),
+    frameTone: 'warning',
+    content: [
+      buildParagraphs(joinParts([statement, explanation], '\n'), 'body'),
+    ],
+  };
+}
+
+export function buildRenterCommentSection(
+  { renterComment }: SignedContent,
+  context: PdfContext,
+): Section {
+  return {
+    ...buildTextSection(context.t('pdf.renterComment'), renterComment, context),
+    frameTone: 'info',
+  };
+}
+
+function buildSignatureImage(signature: Signature, context: PdfContext): Block {
+  const uri = getImageUri(signature, context);
+  return widthPx => {
+    const content =
+      uri === null
+        ? buildText(context.t('pdf.signatureMissing'), 'strong')(widthPx).html
+        : markup`<img alt="" src="${uri}" style="max-width:${widthPx}px;max-height:${SIGNATURE_IMAGE_HEIGHT_PX}px">`;
+    return {
+      html: markup`<div class="inline" style="height:${SIGNATURE_AREA_HEIGHT_PX}px">${content}</div>`,
+      heightPx: SIGNATURE_AREA_HEIGHT_PX,
+    };
+  };
+}

@@ -22,3 +22,33 @@ input,
 textarea {
   outline: none;
 }
+
+.fill-parent {
+  position: absolute;
+  inset: 0;
+  box-sizing: border-box;
+  width: 100%;
+  height: 100%;
+}
+
+.viewfinder {
+  object-fit: cover;
+}
+
+.viewfinder[data-torch='true'] {
+  filter: brightness(1.15);
+}
+
+.viewfinder[data-active='false'] {
+  filter: brightness(0);
+}
+
+.pdf-view {
+  overflow-y: auto;
+}
+
+.pdf-view canvas {
+  display: block;
+  width: 100%;
+  margin-bottom: 10px;
+}

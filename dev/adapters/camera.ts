@@ -1,0 +1,15 @@
+import type { Camera } from '../../src/interfaces/Camera';
+import { phoneStore } from '../phoneStore';
+import { CameraView } from './CameraView';
+import { QrScannerView } from './QrScannerView';
+
+export const camera: Camera = {
+  CameraView,
+  QrScannerView,
+  getPermission,
+  requestPermission: getPermission,
+};
+
+async function getPermission(): Promise<'granted' | 'denied'> {
+  return phoneStore.getState().isCameraDenied ? 'denied' : 'granted';
+}

@@ -14,10 +14,10 @@ export interface AccountStorage {
 
 export async function openAccountStorage(
   driver: DatabaseDriver,
-  accountId: string,
+  storageId: string,
   keyHex: string,
 ): Promise<AccountStorage> {
-  const names = getDatabaseNames(accountId);
+  const names = getDatabaseNames(storageId);
   const connections: SqlConnection[] = [];
 
   async function openConnection(name: string): Promise<SqlConnection> {
@@ -42,23 +42,23 @@ export async function openAccountStorage(
 
 export function hasAccountStorage(
   driver: DatabaseDriver,
-  accountId: string,
+  storageId: string,
 ): Promise<boolean> {
-  return driver.hasDatabase(getDatabaseNames(accountId).records);
+  return driver.hasDatabase(getDatabaseNames(storageId).records);
 }
 
 export async function deleteAccountStorage(
   driver: DatabaseDriver,
-  accountId: string,
+  storageId: string,
 ): Promise<void> {
-  const names = getDatabaseNames(accountId);
+  const names = getDatabaseNames(storageId);
   await driver.deleteDatabase(names.media);
   await driver.deleteDatabase(names.records);
 }
 
-function getDatabaseNames(accountId: string): {
+function getDatabaseNames(storageId: string): {
   records: string;
   media: string;
 } {
-  return { records: `records-${accountId}.db`, media: `media-${accountId}.db` };
+  return { records: `records-${storageId}.db`, media: `media-${storageId}.db` };
 }

@@ -35,6 +35,8 @@ export async function createDatabase(
     async (statement, parameters) => ({
       rows: await connection.executeStatement(statement, parameters),
     }),
+    // drizzle reads `casing` only from the third argument.
+    undefined,
     { casing: 'snake_case' },
   );
 

@@ -7,7 +7,11 @@ import {
 } from 'drizzle-orm/sqlite-core';
 
 import type { AddendumDraft } from '../domain/entities/addendum';
-import type { Media, SyncOp } from '../domain/entities/media';
+import type {
+  Media,
+  SyncFailureReason,
+  SyncOp,
+} from '../domain/entities/media';
 
 export const media = sqliteTable('media', {
   id: text().primaryKey(),
@@ -33,7 +37,7 @@ export const syncOps = sqliteTable(
     state: text().$type<SyncOp['state']>().notNull(),
     attempts: integer().notNull(),
     nextAttemptAt: text(),
-    lastError: text(),
+    lastError: text().$type<SyncFailureReason>(),
   },
   table => [uniqueIndex('sync_ops_by_entity').on(table.entity, table.entityId)],
 );

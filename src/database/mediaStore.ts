@@ -1,9 +1,10 @@
-import { and, eq, gte, lt, sql } from 'drizzle-orm';
+import { and, eq, gte, lt } from 'drizzle-orm';
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { MediaContent } from '../domain/entities/media';
 import type { SqlConnection } from '../interfaces/DatabaseDriver';
 import { createDatabase } from './database';
+import { getDatabaseByteCount } from './databaseSize';
 
 /** File content in its own encrypted database, so a photo write never blocks a record query. */
 export interface MediaStore {
@@ -76,13 +77,7 @@ export async function createMediaStore(
           .where(and(gte(files.key, firstKey), lt(files.key, lastKey)));
       }),
 
-    getByteCount: () =>
-      runQuery(async executor => {
-        const [row] = await executor.values<[number]>(
-          sql`SELECT page_count * page_size FROM pragma_page_count, pragma_page_size`,
-        );
-        return row?.[0] ?? 0;
-      }),
+    getByteCount: () => runQuery(getDatabaseByteCount),
 
     close,
   };

@@ -6,6 +6,7 @@ export type RuleViolationCode =
   | 'declarationAtCheckin'
   | 'draftOnOtherDevice'
   | 'equipmentLimitReached'
+  | 'evidenceNotSynced'
   | 'lastZone'
   | 'mediaTooLarge'
   | 'odometerAboveCheckout'
@@ -24,8 +25,18 @@ export type RuleViolationCode =
   | 'signatureTooSmall'
   | 'zoneLimitReached';
 
+export type RequestFailureCode =
+  | 'invalidCode'
+  | 'invalidEmail'
+  | 'offline'
+  | 'rateLimited'
+  | 'serverUnreachable'
+  | 'signInRequired'
+  | 'tooManyAttempts';
+
 type DomainErrorCode =
   | RuleViolationCode
+  | RequestFailureCode
   | 'mediaUnavailable'
   | 'recordNotFound'
   | 'reportLocked'
@@ -43,6 +54,9 @@ export class DomainError extends Error {
 
 /** The user asked for something that a business rule forbids. */
 export class RuleViolationError extends DomainError {}
+
+/** A request that the user is waiting for failed. */
+export class RequestFailedError extends DomainError {}
 
 export class RecordNotFoundError extends DomainError {
   constructor(entity: string, id: string) {

@@ -22,7 +22,10 @@ export type FakeAdapters = ReturnType<typeof createFakeAdapters>;
 
 /** One phone's adapters, with the controls that tests use to act on it. */
 export function createFakeAdapters(
-  createTransport: (networkMonitor: FakeNetworkMonitor) => HttpTransport,
+  createTransport: (
+    networkMonitor: FakeNetworkMonitor,
+    fileStore: FakeFileStore,
+  ) => HttpTransport,
 ) {
   const fileStore = new FakeFileStore();
   const networkMonitor = new FakeNetworkMonitor();
@@ -52,6 +55,6 @@ export function createFakeAdapters(
     shareSheet: new FakeShareSheet(),
     locationProvider: new FakeLocationProvider(),
     networkMonitor,
-    httpTransport: createTransport(networkMonitor),
+    httpTransport: createTransport(networkMonitor, fileStore),
   };
 }

@@ -24,3 +24,7 @@ export async function writeReceivedAt(
     .values({ recordId, receivedAt })
     .onConflictDoUpdate({ target: receipts.recordId, set: { receivedAt } });
 }
+
+export async function deleteAllReceipts(transaction: Executor): Promise<void> {
+  await transaction.delete(receipts);
+}

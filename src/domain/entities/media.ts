@@ -20,6 +20,19 @@ export interface Media {
   ownerId: string | null;
 }
 
+export type SyncFailureReason =
+  | 'unreachable'
+  | 'timeout'
+  | 'serverError'
+  | 'serverBusy'
+  | 'storageError'
+  | 'refused'
+  | 'tooLarge'
+  | 'invalidRecord'
+  | 'signedContentChanged'
+  | 'fileMissing'
+  | 'fileDamaged';
+
 export interface SyncOp {
   id: string;
   entity: Entity | 'media';
@@ -29,5 +42,5 @@ export interface SyncOp {
   state: 'pending' | 'exhausted' | 'rejected';
   attempts: number;
   nextAttemptAt: string | null;
-  lastError: string | null;
+  lastError: SyncFailureReason | null;
 }

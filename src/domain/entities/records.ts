@@ -51,6 +51,16 @@ export function assertValidRecord<E extends Entity>(
   RECORD_SCHEMAS[entity].parse(value);
 }
 
+/** Also false for an entity or a format that a later release introduced. */
+export function isValidRecord<E extends Entity>(
+  entity: E,
+  value: unknown,
+): value is RecordByEntity[E] {
+  return (
+    entity in RECORD_SCHEMAS && RECORD_SCHEMAS[entity].safeParse(value).success
+  );
+}
+
 export function isSignedRecord(record: SyncedRecord): record is SignedRecord {
   return 'signedContent' in record;
 }

@@ -1,0 +1,80 @@
+import type { Executor } from '../../database/database';
+import { listSignedRentalRecords } from '../../database/repositories/evidenceRepository';
+import { listSyncOpsByEntityId } from '../../database/repositories/syncOpRepository';
+import type { SyncOp } from '../../domain/entities/media';
+import type { SignedRecord } from '../../domain/entities/records';
+import { assertRule } from '../../domain/errors';
+import { buildFileName } from '../../domain/fileName';
+import { listMediaIds } from '../../domain/mediaReferences';
+import { toLocalDate } from '../../domain/time';
+import { throwRequestError } from '../requestErrors';
+import { scheduleSharedFileDeletion } from '../temporaryFiles';
+import { requireSync } from './requireSync';
+import type { SyncContext } from './syncContext';
+import type { SyncEngine } from './syncEngine';
+
+export function createEvidenceService(
+  context: SyncContext,
+  engine: SyncEngine,
+) {
+  const { adapters, api, database, texts } = context;
+  const { fileStore, shareSheet } = adapters;
+
+  /** Shares the server's ZIP of a rental, and refuses while that would be incomplete. */
+  async function shareEvidence(rentalId: string): Promise<void> {
+    await requireSync(context, engine);
+    const firstRecord = await database.runQuery(executor =>
+      readFirstSyncedRecord(executor, rentalId),
+    );
+    const path = await fileStore.createTemporaryPath(
+      buildArchiveName(firstRecord),
+    );
+    try {
+      await api.downloadEvidence(rentalId, path);
+    } catch (error) {
+      await fileStore.deleteFile(path);
+      throwRequestError(error);
+    }
+    scheduleSharedFileDeletion(adapters, path);
+    await shareSheet.shareFiles([{ path, mime: 'application/zip' }]);
+  }
+
+  function buildArchiveName({ signedContent }: SignedRecord): string {
+    const { language, vehicle, signedAt, utcOffsetMinutes } = signedContent;
+    const title = texts.getDocumentTitle('evidence', language);
+    const date = toLocalDate(signedAt, utcOffsetMinutes);
+    return buildFileName([title, vehicle.plate, date], 'zip');
+  }
+
+  return { shareEvidence };
+}
+
+/** Throws unless the server has every signed record of the rental, with its files. */
+async function readFirstSyncedRecord(
+  executor: Executor,
+  rentalId: string,
+): Promise<SignedRecord> {
+  const records = await listSignedRentalRecords(executor, rentalId);
+  const [firstRecord] = records;
+  assertRule(
+    firstRecord !== undefined,
+    'reportNotSigned',
+    `rental ${rentalId} has no signed report`,
+  );
+  const ops = await listSyncOpsByEntityId(
+    executor,
+    ['report', 'addendum', 'media'],
+    records.flatMap(record => [record.id, ...listMediaIds(record)]),
+  );
+  assertRule(
+    ops.every(isUnrecoverableFile),
+    'evidenceNotSynced',
+    `rental ${rentalId} has ${ops.length} queued ops`,
+  );
+  return firstRecord;
+}
+
+/** Such a file will never reach the server, so waiting for it would block the export for good. */
+function isUnrecoverableFile({ lastError }: SyncOp): boolean {
+  return lastError === 'fileMissing' || lastError === 'fileDamaged';
+}

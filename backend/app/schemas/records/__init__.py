@@ -4,14 +4,15 @@ They are `TypedDict`s because the server validates a payload and then stores the
 unknown fields included. It never needs a model instance.
 """
 
-from typing import Literal
+from typing import Any, Literal
 
+from pydantic import TypeAdapter
 from typing_extensions import TypeAliasType
 
 from app.schemas.records.addendum import Addendum
 from app.schemas.records.branding import Branding
 from app.schemas.records.rental import Rental, Renter
-from app.schemas.records.report import DraftReport, SignedReport
+from app.schemas.records.report import DraftReport, Report, SignedReport
 from app.schemas.records.vehicle import EquipmentItem, Vehicle, Zone
 
 Entity = Literal[
@@ -30,3 +31,14 @@ SyncedRecord = TypeAliasType(
     | SignedReport
     | Addendum,
 )
+
+RECORD_ADAPTERS: dict[Entity, TypeAdapter[Any]] = {
+    "branding": TypeAdapter(Branding),
+    "vehicle": TypeAdapter(Vehicle),
+    "zone": TypeAdapter(Zone),
+    "equipmentItem": TypeAdapter(EquipmentItem),
+    "renter": TypeAdapter(Renter),
+    "rental": TypeAdapter(Rental),
+    "report": TypeAdapter(Report),
+    "addendum": TypeAdapter(Addendum),
+}

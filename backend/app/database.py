@@ -1,0 +1,44 @@
+import asyncio
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager
+
+import psycopg
+from psycopg import sql
+from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
+
+from app.settings import DatabaseSettings
+
+POOL_SIZE = 10
+
+
+@asynccontextmanager
+async def open_database(
+    settings: DatabaseSettings,
+) -> AsyncIterator[async_sessionmaker[AsyncSession]]:
+    engine = create_async_engine(
+        settings.sqlalchemy_url, pool_size=POOL_SIZE, max_overflow=0, hide_parameters=True
+    )
+    try:
+        yield async_sessionmaker(engine, autobegin=False, expire_on_commit=False)
+    finally:
+        await engine.dispose()
+
+
+def run_with_session(
+    settings: DatabaseSettings, operation: Callable[[AsyncSession], Awaitable[None]]
+) -> None:
+    """Call a service from synchronous code. An engine cannot outlive its event loop."""
+
+    async def run_operation() -> None:
+        async with open_database(settings) as create_session, create_session() as session:
+            await operation(session)
+
+    asyncio.run(run_operation())
+
+
+def create_database_if_absent(settings: DatabaseSettings) -> None:
+    name = str(settings.sqlalchemy_url.database)
+    with psycopg.connect(settings.database_url, dbname="postgres", autocommit=True) as connection:
+        if not connection.execute("SELECT FROM pg_database WHERE datname = %s", [name]).rowcount:
+            statement = sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0")
+            connection.execute(statement.format(sql.Identifier(name)))

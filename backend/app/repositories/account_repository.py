@@ -1,0 +1,54 @@
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import delete, exists, select, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from app.models import Account, DeletedAccount
+
+
+async def get_or_create_account(session: AsyncSession, email: str) -> Account:
+    statement = (
+        insert(Account)
+        .values(email=email, provider_uid=f"email|{uuid4().hex}")
+        # DO NOTHING would return no row for an existing account.
+        .on_conflict_do_update(index_elements=[Account.email], set_={"email": email})
+        .returning(Account)
+    )
+    return (await session.scalars(statement)).one()
+
+
+async def find_email(session: AsyncSession, account_id: UUID) -> str | None:
+    return await session.scalar(select(Account.email).where(Account.id == account_id))
+
+
+async def find_last_cursor(session: AsyncSession, account_id: UUID) -> datetime | None:
+    return await session.scalar(select(Account.last_cursor).where(Account.id == account_id))
+
+
+async def lock_last_cursor(session: AsyncSession, account_id: UUID) -> datetime | None:
+    """Serialise the account's pushes. FOR NO KEY UPDATE leaves its uploads unblocked."""
+    return await session.scalar(
+        select(Account.last_cursor).where(Account.id == account_id).with_for_update(key_share=True)
+    )
+
+
+async def set_last_cursor(session: AsyncSession, account_id: UUID, cursor: datetime) -> None:
+    await session.execute(
+        update(Account).where(Account.id == account_id).values(last_cursor=cursor)
+    )
+
+
+async def delete_account(session: AsyncSession, account_id: UUID) -> None:
+    """Delete the account and, by cascade, its devices, records and media rows."""
+    await session.execute(delete(Account).where(Account.id == account_id))
+    await session.execute(insert(DeletedAccount).values(id=account_id).on_conflict_do_nothing())
+
+
+async def is_account_deleted(session: AsyncSession, account_id: UUID) -> bool:
+    return bool(await session.scalar(select(exists().where(DeletedAccount.id == account_id))))
+
+
+async def list_deleted_account_ids(session: AsyncSession) -> list[UUID]:
+    return list(await session.scalars(select(DeletedAccount.id)))

@@ -1,0 +1,48 @@
+"""The uses of AUTH_SECRET: device tokens and keyed hashes."""
+
+import hmac
+from dataclasses import dataclass
+from uuid import UUID
+
+import jwt
+
+from app.errors import AuthenticationError
+from app.schemas.errors import ErrorCode
+from app.settings import Settings
+
+JWT_ALGORITHM = "HS256"
+
+
+@dataclass(frozen=True)
+class DeviceIdentity:
+    account_id: UUID
+    device_id: UUID
+
+
+def compute_hmac(settings: Settings, purpose: str, message: str) -> bytes:
+    """`purpose` keeps a value computed for one use from being valid for another."""
+    secret = settings.auth_secret.get_secret_value().encode()
+    return hmac.digest(secret, f"{purpose}:{message}".encode(), "sha256")
+
+
+def derive_token_key(settings: Settings) -> bytes:
+    return compute_hmac(settings, "token", JWT_ALGORITHM)
+
+
+def encode_token(settings: Settings, identity: DeviceIdentity) -> str:
+    """The token has no `exp` claim: its device row decides when it expires."""
+    claims = {
+        "sub": str(identity.account_id),
+        "jti": str(identity.device_id),
+    }
+    return jwt.encode(claims, derive_token_key(settings), JWT_ALGORITHM)
+
+
+def decode_token(settings: Settings, token: str) -> DeviceIdentity:
+    try:
+        claims = jwt.decode(token, derive_token_key(settings), algorithms=[JWT_ALGORITHM])
+    except jwt.InvalidTokenError as error:
+        raise AuthenticationError(
+            ErrorCode.TOKEN_INVALID, "bearer token is missing or invalid"
+        ) from error
+    return DeviceIdentity(account_id=UUID(claims["sub"]), device_id=UUID(claims["jti"]))

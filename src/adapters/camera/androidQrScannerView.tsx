@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ComponentType } from 'react';
+import { useEffect, useEffectEvent, useState, type ComponentType } from 'react';
 import type { CameraRef } from 'react-native-vision-camera';
 
 import type { QrScannerViewProps } from '../../interfaces/Camera';

@@ -1,0 +1,44 @@
+import { useImperativeHandle, type Ref } from 'react';
+
+type Props = Record<string, unknown>;
+
+interface FakeVisionCameraOptions {
+  hasTorch?: boolean;
+  takeSnapshot?: () => Promise<unknown>;
+}
+
+/** The part of react-native-vision-camera that the adapter uses. `state` records its input. */
+export function createFakeVisionCamera({
+  hasTorch = true,
+  takeSnapshot,
+}: FakeVisionCameraOptions = {}) {
+  const torchModes: string[] = [];
+  const state = { cameraProps: {}, outputOptions: {}, torchModes };
+  const handle = {
+    preview: { takeSnapshot },
+    controller: {
+      device: { hasTorch },
+      setTorchMode: async (mode: string) => torchModes.push(mode),
+    },
+  };
+
+  function Camera({ ref, ...props }: Props & { ref: Ref<typeof handle> }) {
+    state.cameraProps = props;
+    useImperativeHandle(ref, () => handle);
+    return null;
+  }
+
+  function useOutput(options: Props) {
+    state.outputOptions = options;
+    return { capturePhotoToFile: async () => ({ filePath: '/tmp/photo.jpg' }) };
+  }
+
+  const library = {
+    Camera,
+    CommonResolutions: { QHD_4_3: { width: 1920, height: 2560 } },
+    isScannedCode: (object: object) => 'value' in object,
+    useObjectOutput: useOutput,
+    usePhotoOutput: useOutput,
+  };
+  return { library, state };
+}

@@ -1,4 +1,5 @@
 import initialiseSqlite, { type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
+import { Mutex } from 'async-mutex';
 import { expose, proxy } from 'comlink';
 
 import type {
@@ -28,9 +29,15 @@ const poolPromise = new Promise<SAHPoolUtil>(resolve => {
   });
 });
 
+// The pool has no file locks, so a connection waits until the previous one has closed.
+const locksByName = new Map<string, Mutex>();
+
 /** sqlite-wasm has no SQLCipher, so the key is unused and the files are plaintext. */
 const driver: DatabaseDriver = {
   async openDatabase(name) {
+    const lock = locksByName.get(name) ?? new Mutex();
+    locksByName.set(name, lock);
+    const releaseLock = await lock.acquire();
     const pool = await poolPromise;
     await pool.reserveMinimumCapacity(
       (pool.getFileCount() + 1) * FILES_PER_DATABASE,
@@ -43,7 +50,10 @@ const driver: DatabaseDriver = {
           statement,
           parameters.length > 0 ? parameters : undefined,
         ) as SqlValue[][],
-      close: async () => database.close(),
+      async close() {
+        database.close();
+        releaseLock();
+      },
     });
   },
   async hasDatabase(name) {

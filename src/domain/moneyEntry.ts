@@ -17,7 +17,7 @@ export function applyMoneyEdit(
   }
   const insertions = listInsertions(previousText, editedText);
   const insertedText = insertions.find(hasTwoDecimals) ?? insertions.pop();
-  if (insertedText?.length === 1) {
+  if (insertedText !== undefined && !isPastedAmount(insertedText)) {
     return parseCents(previousText + insertedText);
   }
   return parsePastedCents(insertedText ?? editedText);
@@ -48,8 +48,13 @@ function listInsertions(shorterText: string, longerText: string): string[] {
     .map(index => longerText.slice(index, index + insertedLength));
 }
 
+function isPastedAmount(text: string): boolean {
+  return text.length > 1 && /\d/.test(text);
+}
+
 function hasTwoDecimals(text: string): boolean {
-  return DECIMAL_AMOUNT.exec(text)?.[2]?.length === 2;
+  const amount = text.replace(SURROUNDING_SYMBOLS, '');
+  return DECIMAL_AMOUNT.exec(amount)?.[2]?.length === 2;
 }
 
 /** Bare digits are cents. `1,500`, `1500 €` and `1500.5` are in currency units. */

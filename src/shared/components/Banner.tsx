@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { getTint, type Theme, type Tone } from '../theme/theme';
+import type { Theme, Tone } from '../theme/theme';
 import { useTheme, useThemedStyles } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
@@ -15,7 +15,7 @@ interface BannerProps {
   action?: ButtonAction;
 }
 
-/** A tinted block for a state that needs attention. `Notice` is the inline form. */
+/** An outlined block for a state that needs attention. `Notice` is the inline form. */
 export function Banner({
   message,
   title,
@@ -27,7 +27,7 @@ export function Banner({
   const styles = useThemedStyles(createStyles);
 
   return (
-    <View style={[styles.banner, { backgroundColor: getTint(color[tone]) }]}>
+    <View style={[styles.banner, { borderColor: color[tone] }]}>
       <Icon name={icon} size={20} tone={tone} />
       <View style={styles.body}>
         {!!title && (
@@ -55,13 +55,15 @@ export function Banner({
   );
 }
 
-function createStyles({ radius, spacing }: Theme) {
+function createStyles({ color, radius, spacing }: Theme) {
   return StyleSheet.create({
     banner: {
       flexDirection: 'row',
       gap: 10,
       padding: spacing.card,
-      borderRadius: radius.button,
+      borderWidth: 1,
+      borderRadius: radius.card,
+      backgroundColor: color.surface,
     },
     body: { flex: 1, gap: 2 },
     action: {

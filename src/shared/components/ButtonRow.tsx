@@ -11,7 +11,9 @@ export function ButtonRow({ children }: { children: ReactNode }) {
 
   return (
     <View style={styles.row}>
-      {buttons.slice(0, -1)}
+      {Children.map(buttons.slice(0, -1), button => (
+        <View style={styles.sideAction}>{button}</View>
+      ))}
       <View style={styles.mainAction}>{buttons.slice(-1)}</View>
     </View>
   );
@@ -25,6 +27,7 @@ function createStyles({ spacing }: Theme) {
       columnGap: 10,
       rowGap: spacing.sm,
     },
-    mainAction: { flexGrow: 1, flexBasis: 170 },
+    sideAction: { flexGrow: 1 },
+    mainAction: { flexGrow: 100, flexBasis: 170 },
   });
 }

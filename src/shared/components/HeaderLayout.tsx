@@ -43,17 +43,17 @@ function createStyles({ size, spacing }: Theme) {
     row: {
       minHeight: size.touchTarget,
       flexDirection: 'row',
+      flexWrap: 'wrap',
       alignItems: 'center',
-      gap: spacing.md,
+      alignContent: 'center',
+      columnGap: spacing.md,
     },
-    heading: { flex: 1 },
+    heading: { flexGrow: 1, flexBasis: 88 },
     trailing: {
-      maxWidth: '66%',
+      marginLeft: 'auto',
       flexDirection: 'row',
-      flexWrap: 'wrap-reverse',
       alignItems: 'center',
-      justifyContent: 'flex-end',
-      columnGap: spacing.sm,
+      gap: spacing.sm,
     },
   });
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from './AppText';
+import { FittedText } from './FittedText';
 import { HeaderLayout } from './HeaderLayout';
 import { IconButton } from './IconButton';
 
@@ -50,14 +51,9 @@ export function ScreenHeader({
       }
       heading={
         <View>
-          <AppText
-            role="heading"
-            variant="heading"
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.3}
-          >
+          <FittedText role="heading" variant="heading" numberOfLines={2}>
             {title}
-          </AppText>
+          </FittedText>
           {!!subtitle && (
             <AppText variant="secondary" numberOfLines={2}>
               {subtitle}

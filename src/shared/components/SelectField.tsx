@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { useTheme } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
@@ -31,12 +31,17 @@ export function SelectField({
   const { label, error } = fieldProps;
   const displayText = value || placeholder;
 
+  function handlePress() {
+    Keyboard.dismiss();
+    onPress();
+  }
+
   return (
     <FieldLayout {...fieldProps}>
       <Touchable
         aria-label={displayText ? `${label}, ${displayText}` : label}
         disabled={disabled}
-        onPress={() => onPress()}
+        onPress={handlePress}
         style={getFieldBoxStyle(theme, error ? 'danger' : null)}
       >
         {icon && <Icon name={icon} size={20} tone="neutral" />}

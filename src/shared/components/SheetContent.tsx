@@ -11,6 +11,7 @@ import { useScrollProps } from '../hooks/useScrollProps';
 import { getTint, type Theme } from '../theme/theme';
 import { useTheme, useThemedStyles } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
+import { FittedText } from './FittedText';
 import { HeaderLayout } from './HeaderLayout';
 import { IconButton } from './IconButton';
 
@@ -58,9 +59,9 @@ function SheetLayout({
         <HeaderLayout
           heading={
             <>
-              <AppText role="heading" variant="heading" numberOfLines={4}>
+              <FittedText role="heading" variant="heading" numberOfLines={4}>
                 {title}
-              </AppText>
+              </FittedText>
               {!!subtitle && <AppText variant="secondary">{subtitle}</AppText>}
             </>
           }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { estimateTextWidth, findLongestWord } from '../theme/textWidth';
@@ -6,8 +5,8 @@ import type { Theme, Tone } from '../theme/theme';
 import { useTheme, useThemedStyles } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
 import { Card } from './Card';
+import { FittedText, MIN_FITTED_SCALE } from './FittedText';
 
-const MIN_VALUE_SCALE = 0.55;
 const HORIZONTAL_INSET = 26;
 
 interface StatTileProps {
@@ -23,32 +22,20 @@ export function StatTile({ label, value, caption, tone }: StatTileProps) {
   const theme = useTheme();
   const styles = useThemedStyles(createStyles);
   const { fontScale } = useWindowDimensions();
-  const [contentWidth, setContentWidth] = useState(Infinity);
 
   const valueWidth = estimateTextWidth(value, 'reading', theme) * fontScale;
   const labelWidth =
     estimateTextWidth(findLongestWord(label), 'label', theme) * fontScale;
   const minWidth =
-    Math.max(labelWidth, valueWidth * MIN_VALUE_SCALE) + HORIZONTAL_INSET;
-  const valueScale =
-    contentWidth < valueWidth
-      ? Math.max(MIN_VALUE_SCALE, contentWidth / valueWidth)
-      : 1;
+    Math.max(labelWidth, valueWidth * MIN_FITTED_SCALE) + HORIZONTAL_INSET;
 
   return (
     <Card style={[styles.tile, { minWidth }]}>
-      <View
-        accessible
-        onLayout={event => setContentWidth(event.nativeEvent.layout.width)}
-      >
+      <View accessible>
         <AppText variant="label">{label}</AppText>
-        <AppText
-          variant="reading"
-          tone={tone}
-          style={{ fontSize: theme.text.reading.fontSize * valueScale }}
-        >
+        <FittedText variant="reading" tone={tone}>
           {value}
-        </AppText>
+        </FittedText>
         {!!caption && <AppText variant="secondary">{caption}</AppText>}
       </View>
     </Card>

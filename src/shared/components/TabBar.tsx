@@ -1,13 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import type { Theme } from '../theme/theme';
 import { useThemedStyles } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
-
-const NARROW_WINDOW_WIDTH = 360;
 
 interface TabBarProps extends BottomTabBarProps {
   /** The icon of each route name. The label is the route's `title` option. */
@@ -24,7 +23,7 @@ export function TabBar({
   icons,
 }: TabBarProps) {
   const styles = useThemedStyles(createStyles);
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
 
   function renderTab(route: TabRoute, index: number) {
     const isSelected = index === state.index;

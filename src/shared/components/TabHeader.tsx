@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from './AppText';
+import { FittedText } from './FittedText';
 import { HeaderLayout } from './HeaderLayout';
 
 interface TabHeaderProps {
@@ -20,14 +21,9 @@ export function TabHeader({ title, eyebrow, ...layoutProps }: TabHeaderProps) {
       heading={
         <View>
           {!!eyebrow && <AppText variant="secondary">{eyebrow}</AppText>}
-          <AppText
-            role="heading"
-            variant="title"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.2}
-          >
+          <FittedText role="heading" variant="title">
             {title}
-          </AppText>
+          </FittedText>
         </View>
       }
     />

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ZoneRegion } from '../../domain/entities/vehicle';
 import { ZONE_MAP_HEIGHT, ZONE_MAP_WIDTH } from '../../domain/zoneMapPaths';
 import type { ZoneStatus } from '../../domain/zoneStatus';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import type { ColorName } from '../theme/theme';
 import { Chip } from './Chip';
 import { ChipRow } from './ChipRow';
@@ -35,6 +36,7 @@ export function ZoneMap({
   onPressZone,
 }: ZoneMapProps) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowWindow();
 
   function findZone(region: ZoneRegion): ZoneMapZone | undefined {
     return zones.find(zone => zone.region === region);
@@ -85,7 +87,11 @@ export function ZoneMap({
 
   const drawing = <ZoneMapDrawing getRegionTone={getRegionTone} />;
   if (size === 'compact') {
-    return <View style={styles.compactMap}>{drawing}</View>;
+    return (
+      <View style={[styles.compactMap, isNarrow && styles.narrowMap]}>
+        {drawing}
+      </View>
+    );
   }
 
   return (
@@ -113,6 +119,7 @@ export function ZoneMap({
 
 const styles = StyleSheet.create({
   compactMap: { width: 110, aspectRatio: ZONE_MAP_WIDTH / ZONE_MAP_HEIGHT },
+  narrowMap: { width: 84 },
   frame: { width: '100%', maxWidth: 380, alignSelf: 'center' },
   fullMap: {
     width: '100%',

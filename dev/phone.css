@@ -32,7 +32,18 @@ textarea {
 }
 
 .viewfinder {
+  overflow: hidden;
+  pointer-events: none;
+}
+
+.viewfinder-frame {
+  object-fit: contain;
+}
+
+.viewfinder-backdrop {
   object-fit: cover;
+  filter: blur(24px);
+  scale: 1.2;
 }
 
 .viewfinder[data-torch='true'] {

@@ -10,6 +10,7 @@ interface ViewfinderProps extends Pick<
   label: string;
 }
 
+/** Shows the whole frame, as the phone's camera does, over a blurred copy. */
 export function Viewfinder({
   imageUrl,
   label,
@@ -26,13 +27,17 @@ export function Viewfinder({
   }, [isActive]);
 
   return (
-    <img
+    <div
       className="fill-parent viewfinder"
-      src={imageUrl}
-      alt={label}
-      draggable={false}
       data-active={isActive}
       data-torch={isTorchOn}
-    />
+    >
+      <img className="fill-parent viewfinder-backdrop" src={imageUrl} alt="" />
+      <img
+        className="fill-parent viewfinder-frame"
+        src={imageUrl}
+        alt={label}
+      />
+    </div>
   );
 }

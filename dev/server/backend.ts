@@ -4,8 +4,11 @@ import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import type { ReceivedMail } from '../inbox';
-import { waitUntil } from '../waitUntil';
-import { startProcess, type RunningProcess } from './childProcess';
+import {
+  startProcess,
+  waitUntilServing,
+  type RunningProcess,
+} from './childProcess';
 import type { CleanupStack } from './cleanupStack';
 import { BACKEND_DIRECTORY, LOOPBACK_HOST } from './environment';
 import { startMailServer } from './mailServer';
@@ -69,10 +72,7 @@ export async function startBackend(
   );
 
   const apiUrl = `http://${LOOPBACK_HOST}:${options.apiPort}`;
-  await waitUntil('the API to start', () => {
-    apiProcess.assertRunning();
-    return fetch(`${apiUrl}/health`).catch(() => undefined);
-  });
+  await waitUntilServing(apiProcess, `${apiUrl}/health`);
   return { apiUrl, apiProcess, workerProcess, mails };
 }
 

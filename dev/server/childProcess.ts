@@ -2,6 +2,8 @@ import { spawn, type SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 
+import { waitUntil } from '../waitUntil';
+
 export interface RunningProcess {
   pid: number | undefined;
   exited: Promise<unknown>;
@@ -44,4 +46,15 @@ export function startProcess(
       clearTimeout(timer);
     },
   };
+}
+
+/** Resolves once `url` responds, and rejects if `server` exits first. */
+export async function waitUntilServing(
+  server: RunningProcess,
+  url: string,
+): Promise<void> {
+  await waitUntil(`a response from ${url}`, () => {
+    server.assertRunning();
+    return fetch(url).catch(() => undefined);
+  });
 }

@@ -2,7 +2,11 @@ import { join } from 'node:path';
 import getPort from 'get-port';
 
 import { startBackend } from './backend';
-import { startProcess, type RunningProcess } from './childProcess';
+import {
+  startProcess,
+  waitUntilServing,
+  type RunningProcess,
+} from './childProcess';
 import { findChromium } from './chromium';
 import { startWithCleanup, type CleanupStack } from './cleanupStack';
 import { DATABASE_URL, LOOPBACK_HOST, PROJECT_DIRECTORY } from './environment';
@@ -50,11 +54,13 @@ async function startServers(
     { port: PORTS.preview, backend },
     cleanupStack,
   );
+  const metroUrl = `http://${LOOPBACK_HOST}:${PORTS.metro}`;
+  await waitUntilServing(metroProcess, `${metroUrl}/status`);
 
   console.log(`
   Preview  ${previewUrl}
   API      ${backend.apiUrl}
-  Metro    http://${LOOPBACK_HOST}:${PORTS.metro}
+  Metro    ${metroUrl}
 
   Sign in with any e-mail address. Press Ctrl-C to stop.
 `);

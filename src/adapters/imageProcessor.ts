@@ -50,13 +50,8 @@ export function createImageProcessor(
       const fontBase64 = stampFontBase64 ?? (await loadStampFontBase64());
       stampFontBase64 = fontBase64;
       return runInSkiaScope(skia, scope => {
-        // Skia may decode a large source again for each draw, so it is drawn once.
         const maxEdgePx = Math.max(1, ...variants.map(item => item.maxEdgePx));
-        const source = openImage(scope, base64);
-        const size = scaleToFit(getSize(source), maxEdgePx);
-        const image = createImage(scope, size, canvas =>
-          drawScaledImage(canvas, source, size),
-        );
+        const image = decodeImage(scope, base64, maxEdgePx);
         return variants.map(variant =>
           renderVariant(scope, image, variant, fontBase64),
         );
@@ -77,6 +72,24 @@ function openImage({ skia, track }: SkiaScope, base64: string): SkImage {
     throw new UnreadableImageError();
   }
   return track(image);
+}
+
+/** Draws the source once, because Skia may decode a large file again for each draw. */
+function decodeImage(
+  scope: SkiaScope,
+  base64: string,
+  maxEdgePx: number,
+): SkImage {
+  const source = openImage(scope, base64);
+  const size = scaleToFit(getSize(source), maxEdgePx);
+  const image = createImage(scope, size, canvas =>
+    drawScaledImage(canvas, source, size),
+  );
+  // When decoding fails, Skia draws nothing and reports no error.
+  if (readPixels(image).every(byte => byte === 0)) {
+    throw new UnreadableImageError();
+  }
+  return image;
 }
 
 function renderVariant(
@@ -114,15 +127,7 @@ function trimImage(scope: SkiaScope, source: SkImage): TrimmedImage | null {
 
 function findVisibleBounds(image: SkImage): SkRect | null {
   const { width, height } = getSize(image);
-  const pixels = image.readPixels(0, 0, {
-    width,
-    height,
-    colorType: RGBA_8888,
-    alphaType: PREMULTIPLIED_ALPHA,
-  });
-  if (!pixels) {
-    throw new UnreadableImageError();
-  }
+  const pixels = readPixels(image);
   let [left, top, right, bottom] = [width, height, 0, 0];
   for (let y = 0; y < height; y++) {
     for (let x = 0; x < width; x++) {
@@ -137,6 +142,18 @@ function findVisibleBounds(image: SkImage): SkRect | null {
   return right === 0
     ? null
     : { x: left, y: top, width: right - left, height: bottom - top };
+}
+
+function readPixels(image: SkImage): Uint8Array | Float32Array {
+  const pixels = image.readPixels(0, 0, {
+    ...getSize(image),
+    colorType: RGBA_8888,
+    alphaType: PREMULTIPLIED_ALPHA,
+  });
+  if (!pixels) {
+    throw new UnreadableImageError();
+  }
+  return pixels;
 }
 
 /** Returns a new image of `size` that holds what `draw` paints on a transparent canvas. */

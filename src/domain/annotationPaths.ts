@@ -47,7 +47,7 @@ export function buildAnnotationPaths(
 
 /**
  * Clamps and rounds `points` for storage, then removes the points that affect
- * the shape least (Visvalingam–Whyatt) until `MAX_ANNOTATION_POINT_COUNT` remain.
+ * the shape least until `MAX_ANNOTATION_POINT_COUNT` remain.
  */
 export function simplifyStroke(points: Point[]): Point[] {
   const stroke = points.map(([x, y]): Point => [
@@ -70,7 +70,7 @@ export function simplifyStroke(points: Point[]): Point[] {
 
 /**
  * Returns the length that the stroke loses without the point at `index`. Unlike
- * the usual triangle area, this keeps the tip of a stroke that doubles back.
+ * a triangle's area, this keeps the tip of a stroke that doubles back.
  */
 function weighPoint(stroke: Point[], index: number): number {
   const previous = stroke[index - 1];

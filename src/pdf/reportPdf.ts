@@ -29,7 +29,11 @@ import {
   type PdfImages,
   type PdfLayout,
 } from './pdfDocument';
-import { buildEquipmentSection, buildLevelsSection } from './report/inventory';
+import {
+  buildEquipmentAlertSection,
+  buildEquipmentSection,
+  buildLevelsSection,
+} from './report/inventory';
 import {
   describeFuel,
   describeHeldDeposit,
@@ -104,6 +108,7 @@ function buildLayout(
       buildReportReadings(content, dashboardPageNumber, context),
       buildOdometerCorrectionSection(content, context),
       buildZoneSummarySection(zones, context),
+      buildEquipmentAlertSection(content, context),
       buildRenterCommentSection(content, context),
       ...buildNotableZoneSections(zones, type, context),
       gallery,

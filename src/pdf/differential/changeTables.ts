@@ -76,6 +76,7 @@ function buildChangeTable(
   return {
     heading,
     continuedHeading: heading,
+    isFloating: true,
     content: rows.map(row => addRule(row)),
   };
 }

@@ -1,7 +1,7 @@
 import type { ZoneChange, ZoneComparison } from '../../domain/comparison';
 import { collapseWhitespace } from '../../domain/text';
 import { translateZoneName } from '../../i18n/domainText';
-import { addSpaceAbove } from '../layout/blocks';
+import { addSpaceAbove, EMPTY_BLOCK } from '../layout/blocks';
 import type { Flow, Section } from '../layout/sections';
 import { buildParagraphs, joinParts } from '../layout/text';
 import { describeKnownDamage } from '../parts/entryText';
@@ -30,21 +30,13 @@ export function buildChangedZoneSection(
   context: PdfContext,
 ): Section {
   const appearance = CHANGE_APPEARANCES[zone.change];
-  const photoPairs: Flow = (widthPx, photoScale) =>
-    buildPhotoPairs(
-      zone.photos,
-      LARGE_PHOTO_SIZE.maxHeightPx * photoScale,
-      context,
-    ).map((pair, index) =>
-      addSpaceAbove(index === 0 ? 2 : PHOTO_ROW_GAP_PX, pair)(widthPx),
-    );
   return {
     ...buildHeadings(translateZoneName(zone.name, context.language), context, {
       status: { ...appearance, text: describeChange(zone, context) },
       columnLabels: buildColumnLabels(context),
     }),
     frameTone: appearance.tone,
-    content: [photoPairs, ...buildComparedNotes(zone, context)],
+    content: [buildZoneContent(zone, context)],
   };
 }
 
@@ -77,6 +69,22 @@ export function buildComparedNotes(
       'detail',
     ),
   ];
+}
+
+/** The notes follow the first pair of photos, so they share its page. */
+function buildZoneContent(zone: ComparedZone, context: PdfContext): Flow {
+  return (widthPx, photoScale) => {
+    const [firstPair = EMPTY_BLOCK, ...laterPairs] = buildPhotoPairs(
+      zone.photos,
+      LARGE_PHOTO_SIZE.maxHeightPx * photoScale,
+      context,
+    );
+    return [
+      addSpaceAbove(2, firstPair),
+      ...buildComparedNotes(zone, context),
+      ...laterPairs.map(pair => addSpaceAbove(PHOTO_ROW_GAP_PX, pair)),
+    ].flatMap(item => item(widthPx, photoScale));
+  };
 }
 
 /** `New damage: OK to Damaged`, or `Only in the check-out · Damaged`. */

@@ -3,10 +3,9 @@ import {
   buildRow,
   EMPTY_BLOCK,
   stackBlocks,
-  stackBoxes,
   type Block,
 } from '../layout/blocks';
-import type { Flow, Section } from '../layout/sections';
+import { stackFlows, type Flow, type Section } from '../layout/sections';
 import { addRule } from '../layout/table';
 import { buildText } from '../layout/text';
 import { buildHeadings } from '../parts/headings';
@@ -78,12 +77,12 @@ function buildEntryRows(
   { name, photos, status = EMPTY_BLOCK, notes = [] }: PhotoTableEntry,
   context: PdfContext,
 ): Flow {
-  const sideNotes = stackBoxes(notes.flatMap(flow => flow(NAME_WIDTH_PX, 1)));
-  const hasSideNotes = sideNotes.heightPx <= MAX_PHOTO_HEIGHT_PX;
+  const sideNotes = stackFlows(notes);
+  const hasSideNotes = sideNotes(NAME_WIDTH_PX).heightPx <= MAX_PHOTO_HEIGHT_PX;
   const description = stackBlocks([
     buildText(name, 'strong'),
     status,
-    hasSideNotes ? () => sideNotes : EMPTY_BLOCK,
+    hasSideNotes ? sideNotes : EMPTY_BLOCK,
   ]);
   const rows = buildPhotoPairs(photos, MAX_PHOTO_HEIGHT_PX, context).map(
     (pair, index) =>

@@ -9,10 +9,9 @@ import {
   formatNumber,
 } from '../../i18n/numberFormat';
 import type { Section } from '../layout/sections';
+import { abbreviateList } from '../parts/entryText';
 import { buildReadingsSection, type Reading } from '../parts/readingCards';
 import type { PdfContext } from '../pdfDocument';
-
-const MAX_NAMED_ZONE_COUNT = 4;
 
 export function buildDifferenceSection(
   comparison: Comparison,
@@ -61,24 +60,16 @@ function describeFuelDifference(
 
 function describeChangedZones(
   { zones }: Comparison,
-  { t, language }: PdfContext,
+  context: PdfContext,
 ): Reading {
-  const changedZones = zones.filter(isZoneChanged);
-  const names = changedZones
-    .slice(0, MAX_NAMED_ZONE_COUNT)
-    .map(zone => translateZoneName(zone.name, language))
-    .join(', ');
-  const unnamedCount = changedZones.length - MAX_NAMED_ZONE_COUNT;
+  const { t, language } = context;
+  const names = zones
+    .filter(isZoneChanged)
+    .map(zone => translateZoneName(zone.name, language));
   return {
     label: t('pdf.zonesChanged'),
-    value: t('pdf.fraction', {
-      part: changedZones.length,
-      total: zones.length,
-    }),
+    value: t('pdf.fraction', { part: names.length, total: zones.length }),
     tone: zones.some(zone => zone.change === 'newDamage') ? 'danger' : 'ink',
-    detail:
-      unnamedCount > 0
-        ? `${names} ${t('pdf.andMore', { count: unnamedCount })}`
-        : names || t('pdf.noZoneChanged'),
+    detail: abbreviateList(names, context) || t('pdf.noZoneChanged'),
   };
 }

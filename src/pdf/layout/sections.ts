@@ -23,6 +23,10 @@ export interface Section {
   content: (Block | Flow)[];
   /** Highlights the section with a border and a background. */
   frameTone?: Tone;
+  /** Starts a new page instead of splitting, if one page can hold the section. */
+  keepTogether?: boolean;
+  /** May move ahead of earlier sections, to fill the gap at the bottom of a page. */
+  isFloating?: boolean;
 }
 
 /** With a frame and a running header, these two always fit on an empty page. */
@@ -35,6 +39,11 @@ const FRAME_SIZE_PX = 2 * (FRAME_BORDER_PX + FRAME_PADDING_PX);
 
 export const COLUMN_GAP_PX = 32;
 const MAX_PAIRED_HEIGHT_PX = 300;
+
+/** Joins `flows` into a block with no page break. */
+export function stackFlows(flows: Flow[]): Block {
+  return widthPx => stackBoxes(flows.flatMap(flow => flow(widthPx, 1)));
+}
 
 export function layOutContent(
   section: Section,
@@ -83,7 +92,9 @@ export function pairSections(left: Section, right: Section): Section[] {
   const canPair =
     sections.every(section => section.content.length > 0) &&
     row(CONTENT_WIDTH_PX).heightPx <= MAX_PAIRED_HEIGHT_PX;
-  return canPair ? [{ content: [row] }] : sections;
+  return canPair
+    ? [{ heading: EMPTY_BLOCK, content: [row], isFloating: true }]
+    : sections;
 }
 
 function getInnerWidthPx(section: Section, widthPx: number): number {

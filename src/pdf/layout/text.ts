@@ -50,6 +50,14 @@ export function joinParts(
   return parts.filter(Boolean).join(separator);
 }
 
+/** Sets a typed address on one line. */
+export function joinLines(text: string, separator: string): string {
+  return joinParts(
+    text.split('\n').map(line => line.trim()),
+    separator,
+  );
+}
+
 /** The last group takes the remainder. */
 function groupLines(lines: string[]): string[][] {
   const groupCount = Math.max(1, Math.floor(lines.length / MIN_LINES_PER_PAGE));

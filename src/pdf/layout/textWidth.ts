@@ -3,6 +3,9 @@ import { TEXT_STYLES, type TextStyleName } from './theme';
 
 /** Covers the system fonts, which print if the embedded fonts load late. */
 const FALLBACK_FONT_FACTOR = 1.03;
+/** These glyphs are much wider in Roboto, Android's system font. */
+const NARROW_INTER_GLYPHS = '1/\\–§®†‡';
+const NARROW_GLYPH_FACTOR = 1.4;
 
 /** Upper bounds, in thousandths of an em, for glyphs that a system font supplies. */
 const SYSTEM_GLYPH_ADVANCES: [pattern: RegExp, advance: number][] = [
@@ -38,20 +41,19 @@ export function measureTextWidthPx(
     isUppercase,
   } = TEXT_STYLES[styleName];
   const advances = weight === 400 ? fonts.regularAdvances : fonts.boldAdvances;
-  // Inter's 1 is narrow, but Roboto gives every digit the same width.
-  const printedText = (isUppercase ? text.toUpperCase() : text).replace(
-    /1/g,
-    '7',
-  );
+  const printedText = isUppercase ? text.toUpperCase() : text;
 
   let widthPx = 0;
   for (const character of printedText) {
     const advance =
       advances[GLYPH_INDEXES.get(character) ?? -1] ??
       estimateAdvance(character);
-    widthPx += (advance * sizePx) / 1000 + letterSpacingPx;
+    const factor = NARROW_INTER_GLYPHS.includes(character)
+      ? NARROW_GLYPH_FACTOR
+      : FALLBACK_FONT_FACTOR;
+    widthPx += (advance * factor * sizePx) / 1000 + letterSpacingPx;
   }
-  return widthPx * FALLBACK_FONT_FACTOR;
+  return widthPx;
 }
 
 function estimateAdvance(character: string): number {

@@ -73,7 +73,7 @@ export const TEXT_STYLES: Record<TextStyleName, TextStyle> = {
   },
   legal: { sizePx: 11, lineHeightPx: 16, weight: 400 },
   caption: { sizePx: 10, lineHeightPx: 14, weight: 400, tone: 'muted' },
-  hash: { sizePx: 8.5, lineHeightPx: 14, weight: 400, tone: 'muted' },
+  hash: { sizePx: 9, lineHeightPx: 14, weight: 400, tone: 'muted' },
 };
 
 export function buildStyleSheet(): Html {

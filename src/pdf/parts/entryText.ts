@@ -6,6 +6,17 @@ import type {
 import { formatTimestamp } from '../../i18n/dateFormat';
 import type { PdfContext } from '../pdfDocument';
 
+const MAX_LISTED_NAME_COUNT = 4;
+
+/** `Front, Rear, Roof, Tyres and 2 more`. */
+export function abbreviateList(names: string[], { t }: PdfContext): string {
+  const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
+  const count = names.length - MAX_LISTED_NAME_COUNT;
+  return count > 0
+    ? `${listedNames} ${t('pdf.andMore', { count })}`
+    : listedNames;
+}
+
 /** `2 present`, `1 missing` or `Damaged, 2 counted`. */
 export function describeEquipmentState(
   { state, qty, expectedQty }: EquipmentEntry,

@@ -33,9 +33,9 @@ interface Evidence {
   signers: Signer[];
 }
 
-const TIME_WIDTH_PX = 116;
-const HASH_WIDTH_PX = 366;
-const ROW_PADDING_PX = 2;
+const TIME_WIDTH_PX = 110;
+const HASH_WIDTH_PX = 384;
+const ROW_PADDING_PX = 1;
 const RECORD_GAP_PX = 7;
 
 export function buildFooterText(
@@ -110,6 +110,7 @@ export function buildEvidenceSection(
         ),
       ),
     }),
+    keepTogether: true,
     content: [...photoRows, stackBlocks([...signatureRows, fingerprints])],
   };
 }

@@ -45,7 +45,11 @@ export function buildTableSection(
   content: Section['content'],
   context: PdfContext,
 ): Section {
-  return { ...buildHeadings(title, context, { styleName: 'label' }), content };
+  return {
+    ...buildHeadings(title, context, { styleName: 'label' }),
+    content,
+    isFloating: true,
+  };
 }
 
 export function buildTextSection(

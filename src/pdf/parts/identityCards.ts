@@ -14,7 +14,7 @@ import {
   type Block,
 } from '../layout/blocks';
 import type { Section } from '../layout/sections';
-import { buildText, joinParts } from '../layout/text';
+import { buildText, joinLines, joinParts } from '../layout/text';
 import { measureTextWidthPx } from '../layout/textWidth';
 import type { PdfContext } from '../pdfDocument';
 import { buildPlate, measurePlateWidthPx } from './plate';
@@ -36,10 +36,6 @@ export function buildIdentitySection(
   context: PdfContext,
 ): Section {
   const { t, utcOffsetMinutes } = context;
-  const period = t('pdf.period', {
-    start: formatTimestamp(rental.startAt, 'shortDateTime', context),
-    end: formatTimestamp(rental.endAt, 'shortDateTime', context),
-  });
   const cards = [
     buildCard(
       t('domain.vehicle'),
@@ -51,10 +47,14 @@ export function buildIdentitySection(
       buildText(renter.fullName, 'strong'),
       listRenterDetails(renter, context),
     ),
-    buildCard(t('domain.rental'), buildText(period, 'strong'), [
-      t('pdf.utcOffset', { offset: formatUtcOffset(utcOffsetMinutes) }),
-      locationText,
-    ]),
+    buildCard(
+      t('domain.rental'),
+      buildText(describePeriod(rental, context), 'strong'),
+      [
+        t('pdf.utcOffset', { offset: formatUtcOffset(utcOffsetMinutes) }),
+        locationText,
+      ],
+    ),
   ];
   return { content: [buildCardRow(cards)] };
 }
@@ -69,6 +69,16 @@ export function describeLocation(
         latitude: lat.toFixed(COORDINATE_DECIMAL_COUNT),
         longitude: lng.toFixed(COORDINATE_DECIMAL_COUNT),
       });
+}
+
+function describePeriod(
+  { startAt, endAt }: Identity['rental'],
+  context: PdfContext,
+): string {
+  return context.t('pdf.period', {
+    start: formatTimestamp(startAt, 'shortDateTime', context),
+    end: formatTimestamp(endAt, 'shortDateTime', context),
+  });
 }
 
 function buildCard(
@@ -125,11 +135,7 @@ function listRenterDetails(
   return [
     email,
     phone,
-    address &&
-      joinParts(
-        address.split('\n').map(line => line.trim()),
-        ', ',
-      ),
+    address && joinLines(address, ', '),
     licenceNo && `${t('pdf.licence')} ${licenceNo}`,
     licenceExpiry &&
       t('pdf.licenceExpiry', {

@@ -1,8 +1,8 @@
 import type { Snapshot } from '../../domain/entities/snapshot';
-import { markup } from '../html';
+import { markup, type Html } from '../html';
 import { buildRow, stackBlocks, type Block } from '../layout/blocks';
 import { addRule } from '../layout/table';
-import { buildText, joinParts } from '../layout/text';
+import { buildText, joinLines, joinParts } from '../layout/text';
 import { measureTextWidthPx } from '../layout/textWidth';
 import { TONES } from '../layout/theme';
 import { getImageUri, type PdfContext, type PdfLayout } from '../pdfDocument';
@@ -20,20 +20,16 @@ const LOGO_GAP_PX = 12;
 const RULE_GAP_PX = 14;
 const RULE_PX = 2;
 
+const VAN_ICON_PATH =
+  'M13 31H9V18Q9 15 12 15H31L35.5 22.5 39 24.5V31H36M20 31H29M27 15V22.5H35.5M13 31.5a3.5 3.5 0 1 0 0-.1M29 31.5a3.5 3.5 0 1 0 0-.1';
+const NEUTRAL_LOGO = markup`<svg viewBox="0 0 48 48" width="${LOGO_HEIGHT_PX}" height="${LOGO_HEIGHT_PX}"><rect width="48" height="48" rx="10" fill="${TONES.ink.color}"/><path d="${VAN_ICON_PATH}" fill="none" stroke="#FFFFFF" stroke-width="2" stroke-linecap="round" stroke-linejoin="round"/></svg>`;
+
 export function buildPageHeaders(
   { branding, title, subtitle, plate }: HeaderContent,
   context: PdfContext,
 ): Pick<PdfLayout, 'title' | 'firstPageHeader' | 'laterPageHeader'> {
   const issuerName =
     branding.companyName.trim() || context.t('pdf.defaultIssuer');
-  const contactLine = joinParts(
-    branding.contactText.split('\n').map(line => line.trim()),
-  );
-  const issuer = stackBlocks([
-    buildText(issuerName, 'heading'),
-    buildText(contactLine, 'detail'),
-  ]);
-  const logoUri = branding.logo && getImageUri(branding.logo, context);
   const documentTitle = joinParts([title, plate]);
   const titleColumn = {
     block: stackBlocks([
@@ -51,10 +47,9 @@ export function buildPageHeaders(
   return {
     title: documentTitle,
     firstPageHeader: addHeavyRule(
-      buildRow(
-        [{ block: logoUri ? addLogo(issuer, logoUri) : issuer }, titleColumn],
-        { align: 'center' },
-      ),
+      buildRow([{ block: buildLetterhead(branding, context) }, titleColumn], {
+        align: 'center',
+      }),
     ),
     laterPageHeader: addRule(
       buildRow([
@@ -65,14 +60,41 @@ export function buildPageHeaders(
   };
 }
 
+/** An account with no name and no logo gets a neutral letterhead. */
+function buildLetterhead(
+  { companyName, contactText, logo }: HeaderContent['branding'],
+  context: PdfContext,
+): Block {
+  const { t } = context;
+  const contactLine = joinLines(contactText, ' · ');
+  const logoUri = logo && getImageUri(logo, context);
+  const buildIssuer = (name: string, detail: string): Block =>
+    stackBlocks([buildText(name, 'heading'), buildText(detail, 'detail')]);
+
+  if (logoUri) {
+    return addLogo(
+      buildIssuer(companyName, contactLine),
+      markup`<img alt="" src="${logoUri}" style="max-width:${MAX_LOGO_WIDTH_PX}px;max-height:${LOGO_HEIGHT_PX}px">`,
+    );
+  }
+  return companyName.trim() === ''
+    ? addLogo(
+        buildIssuer(
+          t('pdf.defaultIssuer'),
+          contactLine || t('pdf.defaultIssuerDetail'),
+        ),
+        NEUTRAL_LOGO,
+      )
+    : buildIssuer(companyName, contactLine);
+}
+
 /** The logo's aspect ratio is unknown, so the text is laid out beside the widest logo. */
-function addLogo(block: Block, logoUri: string): Block {
-  const logo = markup`<img alt="" src="${logoUri}" style="max-width:${MAX_LOGO_WIDTH_PX}px;max-height:${LOGO_HEIGHT_PX}px;margin-right:${LOGO_GAP_PX}px">`;
+function addLogo(block: Block, logo: Html): Block {
   return widthPx => {
     const box = block(widthPx - MAX_LOGO_WIDTH_PX - LOGO_GAP_PX);
     const heightPx = Math.max(box.heightPx, LOGO_HEIGHT_PX);
     return {
-      html: markup`<div class="inline" style="height:${heightPx}px">${logo}<div>${box.html}</div></div>`,
+      html: markup`<div class="inline" style="height:${heightPx}px">${logo}<div style="margin-left:${LOGO_GAP_PX}px">${box.html}</div></div>`,
       heightPx,
     };
   };

@@ -14,6 +14,7 @@ import { getImageUri, type PdfContext } from '../pdfDocument';
 /** Beyond these ratios the frame stops following the photo, so a caption always has room. */
 const MIN_FRAME_ASPECT_RATIO = 9 / 16;
 const MAX_FRAME_ASPECT_RATIO = 2.2;
+const FRAME_COLOR = 'rgba(16, 25, 46, 0.06)';
 const MISSING_PHOTO_PADDING_PX = 8;
 const HALO_WIDTH_FACTOR = 1.6;
 
@@ -41,7 +42,7 @@ export function buildPhoto(
             Math.min(widthPx / photo.width, heightPx / photo.height),
           );
     return {
-      html: markup`<div class="inline" style="justify-content:center;height:${heightPx}px;border-radius:6px;background:${TONES.muted.tint}">${content}</div>`,
+      html: markup`<div class="inline" style="justify-content:center;height:${heightPx}px;border-radius:6px;background:${FRAME_COLOR}">${content}</div>`,
       heightPx,
     };
   };

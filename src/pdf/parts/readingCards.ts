@@ -26,10 +26,12 @@ export function buildReadingsSection(readings: Reading[]): Section {
 /** A long value shrinks, because a number must not wrap. */
 function buildValue({ value, tone = 'ink' }: Reading): Block {
   const { sizePx, lineHeightPx } = TEXT_STYLES.reading;
+  // French groups digits with a narrow space, which is invisible in the condensed font.
+  const text = value.replace(/\u202f/g, '\u00a0');
   return widthPx => {
-    const scale = Math.min(1, widthPx / measureTextWidthPx(value, 'reading'));
+    const scale = Math.min(1, widthPx / measureTextWidthPx(text, 'reading'));
     return {
-      html: markup`<p class="reading ${tone}" style="font-size:${Math.floor(sizePx * scale)}px">${value}</p>`,
+      html: markup`<p class="reading ${tone}" style="font-size:${Math.floor(sizePx * scale)}px">${text}</p>`,
       heightPx: lineHeightPx,
     };
   };

@@ -12,6 +12,7 @@ import { buildTwoColumnRows, buildValueRow } from '../layout/table';
 import { buildText } from '../layout/text';
 import type { Tone } from '../layout/theme';
 import {
+  abbreviateList,
   describeEquipmentState,
   describeLevel,
   isEquipmentComplete,
@@ -19,6 +20,7 @@ import {
 import { getPhotoSubject } from '../parts/evidence';
 import { buildHeadings, buildTableSection } from '../parts/headings';
 import { buildPhotoRows, SMALL_PHOTO_SIZE } from '../parts/photoRows';
+import { buildStatusText } from '../parts/status';
 import type { PdfContext } from '../pdfDocument';
 
 const STATE_WIDTH_PX = 140;
@@ -46,6 +48,28 @@ export function buildEquipmentSection(
       ),
       buildPhotoRows(tiles, SMALL_PHOTO_SIZE, context),
     ],
+  };
+}
+
+/** One line for the first page that names incomplete items: at check-out, only those that changed. */
+export function buildEquipmentAlertSection(
+  { equipmentEntries, type }: SignedContent,
+  context: PdfContext,
+): Section {
+  const { t } = context;
+  const tone = type === 'checkin' ? 'warning' : 'danger';
+  const items = equipmentEntries
+    .filter(entry => getEquipmentTone(entry, type) === tone)
+    .map(
+      entry =>
+        `${entry.nameSnapshot} (${describeEquipmentState(entry, context)})`,
+    );
+  const text = `${t(`pdf.equipment.alert.${type}`)} ${abbreviateList(items, context)}`;
+  return {
+    content:
+      items.length === 0
+        ? []
+        : [buildStatusText({ text, tone, icon: 'alert' })],
   };
 }
 

@@ -7,13 +7,8 @@ import {
   type ZoneStatus,
 } from '../../domain/zoneStatus';
 import { translateZoneName } from '../../i18n/domainText';
-import {
-  addSpaceAbove,
-  buildRow,
-  stackBoxes,
-  type Block,
-} from '../layout/blocks';
-import type { Flow, Section } from '../layout/sections';
+import { addSpaceAbove, buildRow, type Block } from '../layout/blocks';
+import { stackFlows, type Flow, type Section } from '../layout/sections';
 import { buildValueColumn } from '../layout/table';
 import { buildParagraphs, buildText } from '../layout/text';
 import { describeKnownDamage } from '../parts/entryText';
@@ -36,6 +31,8 @@ interface ReportZone extends ZoneSummary {
 }
 
 const SIDE_NOTE_GAP_PX = 16;
+const MAX_SINGLE_PHOTO_WIDTH_PX = 460;
+const MAX_SINGLE_ROW_HEIGHT_PX = 380;
 
 export function listReportZones(content: SignedContent): ReportZone[] {
   return content.zoneEntries.map(entry => {
@@ -147,34 +144,41 @@ function buildZoneContent(
     LARGE_PHOTO_SIZE,
     context,
   );
-  const [photo] = photos;
+  const singlePhoto = photos.length === 1 ? photos[0] : undefined;
 
   return (widthPx, photoScale) => {
-    if (photo && photos.length === 1) {
-      const aspectRatio = getFrameAspectRatio(photo);
-      const photoHeightPx = Math.floor(
-        (LARGE_PHOTO_SIZE.longEdgePx * photoScale) / Math.max(1, aspectRatio),
-      );
-      const photoWidthPx = photoHeightPx * aspectRatio;
-      const sideNotes = stackBoxes(
-        notes.flatMap(flow =>
-          flow(widthPx - photoWidthPx - SIDE_NOTE_GAP_PX, photoScale),
-        ),
-      );
-      if (sideNotes.heightPx <= photoHeightPx) {
-        const row = buildRow(
-          [
-            {
-              block: buildPhoto(photo, photoHeightPx, context),
-              widthPx: photoWidthPx,
-            },
-            { block: () => sideNotes },
-          ],
-          { gapPx: SIDE_NOTE_GAP_PX },
-        );
-        return [addSpaceAbove(PHOTO_ROW_GAP_PX, row)(widthPx)];
-      }
-    }
-    return [photoRows, ...notes].flatMap(flow => flow(widthPx, photoScale));
+    const row =
+      singlePhoto &&
+      buildPhotoBesideNotes(singlePhoto, notes, photoScale, context)(widthPx);
+    return row && row.heightPx <= MAX_SINGLE_ROW_HEIGHT_PX
+      ? [row]
+      : [photoRows, ...notes].flatMap(flow => flow(widthPx, photoScale));
   };
+}
+
+function buildPhotoBesideNotes(
+  photo: Photo,
+  notes: Flow[],
+  photoScale: number,
+  context: PdfContext,
+): Block {
+  const aspectRatio = getFrameAspectRatio(photo);
+  const heightPx = Math.floor(
+    photoScale *
+      Math.min(
+        LARGE_PHOTO_SIZE.maxHeightPx,
+        MAX_SINGLE_PHOTO_WIDTH_PX / aspectRatio,
+      ),
+  );
+  const row = buildRow(
+    [
+      {
+        block: buildPhoto(photo, heightPx, context),
+        widthPx: heightPx * aspectRatio,
+      },
+      { block: stackFlows(notes) },
+    ],
+    { gapPx: SIDE_NOTE_GAP_PX },
+  );
+  return addSpaceAbove(PHOTO_ROW_GAP_PX, row);
 }

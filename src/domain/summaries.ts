@@ -10,6 +10,8 @@ import type {
 import type { Vehicle, ZoneRegion } from './entities/vehicle';
 import { getZoneStatus, type ZoneStatus } from './zoneStatus';
 
+export const PAGE_SIZE = 20;
+
 export interface PageRequest {
   offset: number;
   limit: number;

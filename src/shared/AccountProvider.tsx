@@ -1,0 +1,49 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useMemo, type ReactNode } from 'react';
+
+import type { AccountServices } from '../services/session/openAccount';
+import { createSyncStore } from '../store/syncStore';
+import { AccountContext } from './contexts';
+import {
+  createQueryClient,
+  refreshRecordQueries,
+  retryFailedMediaQueries,
+} from './queryClient';
+
+interface AccountProviderProps {
+  services: AccountServices;
+  children: ReactNode;
+}
+
+/** Gives each account its own query cache, and keeps it current. */
+export function AccountProvider({ services, children }: AccountProviderProps) {
+  const account = useMemo(
+    () => ({
+      services,
+      syncStore: createSyncStore(services.sync),
+      queryClient: createQueryClient(),
+    }),
+    [services],
+  );
+  const { queryClient, syncStore } = account;
+
+  useEffect(
+    () => services.subscribeToChanges(() => refreshRecordQueries(queryClient)),
+    [services, queryClient],
+  );
+  useEffect(
+    () =>
+      syncStore.subscribe((status, previousStatus) => {
+        if (status.lastSyncedAt !== previousStatus.lastSyncedAt) {
+          retryFailedMediaQueries(queryClient);
+        }
+      }),
+    [syncStore, queryClient],
+  );
+
+  return (
+    <AccountContext value={account}>
+      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+    </AccountContext>
+  );
+}

@@ -1,0 +1,59 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { Photo } from '../../domain/entities/photo';
+import type { PhotoTarget } from '../../services/media/captureService';
+import type { PdfSource } from '../../services/pdf/pdfFileService';
+import type { PhotoOwner } from '../../services/reports/photoService';
+
+export type TabRoutes = {
+  Home: undefined;
+  Rentals: undefined;
+  Fleet: undefined;
+  Renters: undefined;
+  History: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+
+  Vehicle: { vehicleId: string };
+  /** `vehicleId` edits that vehicle; `sourceVehicleId` duplicates it. */
+  VehicleForm: { vehicleId?: string; sourceVehicleId?: string } | undefined;
+  Scan: undefined;
+
+  Renter: { renterId: string };
+  RenterForm: { renterId?: string } | undefined;
+  Rental: { rentalId: string };
+  /** `rentalId` edits that rental; the other ids preselect. */
+  RentalForm:
+    { rentalId?: string; vehicleId?: string; renterId?: string } | undefined;
+
+  Wizard: { reportId: string };
+  /** A camera for photos outside the walk-around: dashboard, equipment, addendum. */
+  Capture: { owner: PhotoOwner; target: PhotoTarget; title: string };
+
+  Annotation: { owner: PhotoOwner; photoId: string };
+  /** Read-only, and its photos can come from several records, so it takes values. */
+  PhotoViewer: {
+    photos: Photo[];
+    photoId: string;
+    plate: string;
+    title: string;
+  };
+  Settlement: { reportId: string };
+  Signing: { reportId: string };
+
+  Report: { reportId: string };
+  /** `reportId` is the check-out's. */
+  Comparison: { reportId: string };
+  /** Builds the PDF if it does not exist yet, then shows it. */
+  Pdf: { source: PdfSource };
+
+  Settings: undefined;
+  Branding: undefined;
+  SyncLog: undefined;
+};
+
+export type ScreenProps<Route extends keyof StackRoutes> =
+  NativeStackScreenProps<StackRoutes, Route>;

@@ -76,6 +76,17 @@ export class FakeDatabaseDriver implements DatabaseDriver {
     );
   }
 
+  /** Loses a file and its cached copies, as storage corruption would. */
+  deleteMediaContent(mediaId: string) {
+    for (const [name, { database }] of this.files) {
+      if (name.startsWith('media-')) {
+        database.exec('DELETE FROM files WHERE key LIKE ?', {
+          bind: [`${mediaId}/%`],
+        });
+      }
+    }
+  }
+
   /** Frees the WebAssembly memory, which garbage collection does not. */
   async deleteAllDatabases() {
     await this.dropConnections();

@@ -1,0 +1,132 @@
+import { createTestPhone } from '../../test/createTestPhone';
+import {
+  addRental,
+  completeReport,
+  FIRST_PAGE,
+  getDocument,
+  getZoneEntry,
+  prepareDraft,
+  signReport,
+} from '../../test/scenarios';
+
+let phone, services, rentalId, vehicleId;
+
+beforeEach(async () => {
+  phone = await createTestPhone();
+  services = phone.services;
+  ({ rentalId, vehicleId } = await addRental(phone));
+});
+
+it('creates one draft for two simultaneous starts', async () => {
+  const [firstId, secondId] = await Promise.all([
+    services.drafts.startDraft(rentalId, 'checkin'),
+    services.drafts.startDraft(rentalId, 'checkin'),
+  ]);
+
+  expect(secondId).toBe(firstId);
+});
+
+it('gives a check-in zone no condition until the user chooses one', async () => {
+  const reportId = await services.drafts.startDraft(rentalId, 'checkin');
+
+  expect((await getZoneEntry(phone, reportId, 'Rear')).condition).toBeNull();
+});
+
+it('records the location in the background', async () => {
+  const reportId = await services.drafts.startDraft(rentalId, 'checkin');
+  await phone.waitUntilIdle();
+
+  expect(await getDocument(phone, reportId)).toMatchObject({
+    lat: 45.8992,
+    lng: 6.1294,
+  });
+});
+
+it('keeps the location empty when permission is denied', async () => {
+  phone.adapters.locationProvider.coordinates = null;
+
+  const reportId = await completeReport(phone, rentalId);
+
+  expect(await getDocument(phone, reportId)).toMatchObject({
+    lat: null,
+    lng: null,
+  });
+});
+
+it('refuses a second check-in', async () => {
+  await completeReport(phone, rentalId);
+
+  await expect(
+    services.drafts.startDraft(rentalId, 'checkin'),
+  ).rejects.toMatchObject({ code: 'reportAlreadySigned' });
+});
+
+it('refuses a check-out before the check-in is finalised', async () => {
+  await signReport(phone, await prepareDraft(phone, rentalId));
+
+  await expect(
+    services.drafts.startDraft(rentalId, 'checkout'),
+  ).rejects.toMatchObject({ code: 'checkinNotFinalised' });
+});
+
+it('refuses fuel above eight eighths', async () => {
+  const reportId = await services.drafts.startDraft(rentalId, 'checkin');
+
+  await expect(
+    services.inspection.updateFields(reportId, { fuelEighths: 9 }),
+  ).rejects.toThrow('fuelEighths');
+});
+
+it('deletes a draft', async () => {
+  await services.drafts.deleteDraft(await prepareDraft(phone, rentalId));
+  await phone.waitUntilIdle();
+
+  expect(await services.reports.searchReports({}, FIRST_PAGE)).toEqual([]);
+});
+
+it('reports no change for an untouched check-out', async () => {
+  await completeReport(phone, rentalId, 'checkin', {
+    damage: { Rear: 'Dent' },
+  });
+
+  const { comparison } = await services.reports.getReport(
+    await prepareDraft(phone, rentalId, 'checkout'),
+  );
+
+  expect(comparison.zones.map(zone => zone.change)).toEqual(
+    Array(8).fill('unchanged'),
+  );
+});
+
+it('keeps a zone in the check-out that was removed after the check-in', async () => {
+  const checkinId = await completeReport(phone, rentalId);
+  await services.layout.removeZone(
+    (await getZoneEntry(phone, checkinId, 'Roof')).zoneId,
+  );
+
+  const checkoutId = await services.drafts.startDraft(rentalId, 'checkout');
+
+  expect((await getDocument(phone, checkoutId)).zoneEntries).toHaveLength(8);
+});
+
+it('starts the next check-in with the item that went missing', async () => {
+  const [{ zone }] = await services.layout.getLayout(vehicleId);
+  await services.layout.addEquipmentItems(vehicleId, [
+    { zoneId: zone.id, name: 'Ramps', expectedQty: 2 },
+  ]);
+  await completeReport(phone, rentalId);
+  const checkoutId = await prepareDraft(phone, rentalId, 'checkout');
+  const [ramps] = (await getDocument(phone, checkoutId)).equipmentEntries;
+  await services.inspection.setEquipmentQuantity(checkoutId, ramps.id, 1);
+  await signReport(phone, checkoutId);
+
+  const nextRental = await addRental(phone, { vehicleId });
+  const nextCheckinId = await services.drafts.startDraft(
+    nextRental.rentalId,
+    'checkin',
+  );
+
+  expect(
+    (await getDocument(phone, nextCheckinId)).equipmentEntries,
+  ).toMatchObject([{ state: 'missing', qty: 1 }]);
+});

@@ -8,7 +8,7 @@ export interface CameraHandle {
 }
 
 /** A viewfinder fills its parent. */
-interface ViewfinderProps {
+export interface ViewfinderProps {
   /** False releases the camera. */
   isActive: boolean;
   isTorchOn: boolean;

@@ -4,9 +4,14 @@ import type { ReportDetails } from '../../services/reports/reportService';
 import { useServices } from '../contexts';
 import { useLiveQuery } from './useLiveQuery';
 
-export function useReportDetails(
+export function useReportDetails<Selection = ReportDetails>(
   reportId: string,
-): UseQueryResult<ReportDetails> {
+  select?: (details: ReportDetails) => Selection,
+): UseQueryResult<Selection> {
   const { reports } = useServices();
-  return useLiveQuery(['report', reportId], () => reports.getReport(reportId));
+  return useLiveQuery(
+    ['report', reportId],
+    () => reports.getReport(reportId),
+    select,
+  );
 }

@@ -1,0 +1,31 @@
+import { useState } from 'react';
+
+import { useErrorToast } from '../hooks/useErrorToast';
+
+/**
+ * State that shows each edit at once and passes it to `saveValue`. Queries
+ * return `storedValue` later, so it replaces the edits only when another
+ * writer changed it. A failed save shows an error and keeps the edit.
+ */
+export function useAutosavedValue<Value extends string | number | null>(
+  storedValue: Value,
+  saveValue: (value: Value) => Promise<unknown>,
+): [Value, (value: Value) => void] {
+  const showError = useErrorToast();
+  const [pendingEdits, setPendingEdits] = useState<Value[]>([]);
+  const [previousStoredValue, setPreviousStoredValue] = useState(storedValue);
+
+  if (storedValue !== previousStoredValue) {
+    const editIndex = pendingEdits.indexOf(storedValue);
+    setPreviousStoredValue(storedValue);
+    setPendingEdits(editIndex === -1 ? [] : pendingEdits.slice(editIndex + 1));
+  }
+
+  function setValue(value: Value): void {
+    setPendingEdits(edits => [...edits, value]);
+    saveValue(value).catch(showError);
+  }
+
+  const [latestValue = storedValue] = pendingEdits.slice(-1);
+  return [latestValue, setValue];
+}

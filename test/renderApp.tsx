@@ -1,11 +1,5 @@
 import { notifyManager } from '@tanstack/react-query';
-import {
-  act,
-  configure,
-  fireEvent,
-  render,
-  screen,
-} from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '../App';
@@ -16,7 +10,12 @@ const PHONE_METRICS = {
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };
 
-configure({ asyncUtilTimeout: 15_000 });
+const ANIMATION_DURATION_MS = 100;
+
+// Animations and toasts then advance only inside `act`, however slow the machine is.
+jest.useFakeTimers({
+  doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+});
 // Query results then arrive within the `act` scope of the event that caused them.
 notifyManager.setScheduler(queueMicrotask);
 
@@ -50,7 +49,10 @@ export async function performAction(action: () => unknown) {
     action();
     await flushMicrotasks();
   });
-  await act(flushMicrotasks);
+  await act(async () => {
+    await flushMicrotasks();
+    jest.advanceTimersByTime(ANIMATION_DURATION_MS);
+  });
 }
 
 export async function pressControl(name: string | RegExp, role = 'button') {

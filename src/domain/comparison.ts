@@ -124,7 +124,7 @@ function getZoneChange({ before, after }: EntryPair<ZoneEntry>): ZoneChange {
     : 'noteChanged';
 }
 
-function areNotesEqual(first: string, second: string): boolean {
+export function areNotesEqual(first: string, second: string): boolean {
   return collapseWhitespace(first) === collapseWhitespace(second);
 }
 

@@ -56,3 +56,19 @@ export function collapseWhitespace(text: string): string {
 export function removeAccents(text: string): string {
   return text.normalize('NFKD').replace(COMBINING_MARKS, '');
 }
+
+/** Joins the parts that have a value: `Ducato · 2024 · Diesel`. */
+export function joinParts(
+  parts: (string | number | false | null | undefined)[],
+  separator = ' · ',
+): string {
+  return parts.filter(Boolean).join(separator);
+}
+
+/** Sets a typed address on one line. */
+export function joinLines(text: string, separator: string): string {
+  return joinParts(
+    text.split('\n').map(line => line.trim()),
+    separator,
+  );
+}

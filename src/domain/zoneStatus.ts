@@ -6,6 +6,14 @@ import type { EquipmentEntry, ZoneEntry } from './entities/reportEntries';
 export type ZoneStatus =
   'pending' | 'ok' | 'repaired' | 'knownDamage' | 'newDamage';
 
+const STATUSES_BY_SEVERITY: ZoneStatus[] = [
+  'newDamage',
+  'knownDamage',
+  'repaired',
+  'pending',
+  'ok',
+];
+
 /** The photos of the zone itself, without those of its equipment. */
 export function listZonePhotos(entry: ZoneEntry, photos: Photo[]): Photo[] {
   return photos.filter(
@@ -49,4 +57,12 @@ export function getZoneStatus(entry: ZoneEntry, photos: Photo[]): ZoneStatus {
     return entry.knownDamage ? 'repaired' : 'ok';
   }
   return entry.hasNewDamage ? 'newDamage' : 'knownDamage';
+}
+
+export function sortBySeverity<Zone extends { status: ZoneStatus }>(
+  zones: Zone[],
+): Zone[] {
+  return STATUSES_BY_SEVERITY.flatMap(status =>
+    zones.filter(zone => zone.status === status),
+  );
 }

@@ -1,7 +1,12 @@
+import { listComparedSubjects } from '../domain/comparedSubjects';
 import { compareReports, isZoneChanged } from '../domain/comparison';
 import type { Photo } from '../domain/entities/photo';
 import type { SignedContent, SignedReport } from '../domain/entities/report';
+import { joinParts } from '../domain/text';
 import { formatTimestamp } from '../i18n/dateFormat';
+import { getPhotoSubject } from '../i18n/entryText';
+import { describeLocation } from '../i18n/identityText';
+import { listReportSigners } from '../i18n/signatureText';
 import { buildChangedZoneSection } from './differential/changedZones';
 import {
   buildEquipmentChangesSection,
@@ -12,16 +17,10 @@ import {
   buildUnchangedZonesSection,
 } from './differential/photoTables';
 import { buildDifferenceSection } from './differential/readings';
-import { listComparedSubjects } from './differential/subjects';
 import { pairSections, type Section } from './layout/sections';
-import { joinParts } from './layout/text';
-import {
-  buildEvidenceSection,
-  buildFooterText,
-  getPhotoSubject,
-} from './parts/evidence';
+import { buildEvidenceSection, buildFooterText } from './parts/evidence';
 import { buildLegalSections, buildTextSection } from './parts/headings';
-import { buildIdentitySection, describeLocation } from './parts/identityCards';
+import { buildIdentitySection } from './parts/identityCards';
 import { buildOdometerCorrectionSection } from './parts/odometerCorrection';
 import { buildPageHeaders } from './parts/pageHeaders';
 import { buildSettlementSection } from './parts/settlement';
@@ -29,7 +28,6 @@ import {
   buildDeclarationSection,
   buildRenterCommentSection,
   buildSignatureCards,
-  listReportSigners,
 } from './parts/signatures';
 import {
   assemblePdf,

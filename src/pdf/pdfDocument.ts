@@ -1,8 +1,7 @@
-import type { TFunction } from 'i18next';
-
 import type { MediaReference } from '../domain/entities/fields';
 import { getTranslator } from '../i18n';
 import type { DateContext } from '../i18n/dateFormat';
+import type { TextContext } from '../i18n/textContext';
 import { markup, type Html } from './html';
 import {
   addSpaceAbove,
@@ -35,8 +34,7 @@ export interface PdfDocument {
   pageCount: number;
 }
 
-export interface PdfContext extends DateContext {
-  t: TFunction;
+export interface PdfContext extends TextContext {
   images: PdfImages;
 }
 

@@ -3,6 +3,7 @@ import { create as createQrCode } from 'qrcode';
 import type { Language } from '../domain/entities/fields';
 import type { Vehicle } from '../domain/entities/vehicle';
 import { buildQrPayload } from '../domain/qrCode';
+import { joinParts } from '../domain/text';
 import { markup } from './html';
 import {
   addSpaceAbove,
@@ -12,7 +13,7 @@ import {
   stackBlocks,
   type Block,
 } from './layout/blocks';
-import { buildText, joinParts } from './layout/text';
+import { buildText } from './layout/text';
 import { buildPlate } from './parts/plate';
 import { assemblePdf, createPdfContext, type PdfDocument } from './pdfDocument';
 

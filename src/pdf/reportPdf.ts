@@ -1,14 +1,13 @@
 import type { SignedContent, SignedReport } from '../domain/entities/report';
+import { joinParts } from '../domain/text';
 import { formatTimestamp } from '../i18n/dateFormat';
+import { getPhotoSubject } from '../i18n/entryText';
+import { describeLocation } from '../i18n/identityText';
+import { listReportSigners } from '../i18n/signatureText';
 import { pairSections, type Section } from './layout/sections';
-import { joinParts } from './layout/text';
-import {
-  buildEvidenceSection,
-  buildFooterText,
-  getPhotoSubject,
-} from './parts/evidence';
+import { buildEvidenceSection, buildFooterText } from './parts/evidence';
 import { buildLegalSections, buildTextSection } from './parts/headings';
-import { buildIdentitySection, describeLocation } from './parts/identityCards';
+import { buildIdentitySection } from './parts/identityCards';
 import { buildOdometerCorrectionSection } from './parts/odometerCorrection';
 import { buildPageHeaders } from './parts/pageHeaders';
 import { buildReadingsSection } from './parts/readingCards';
@@ -17,7 +16,6 @@ import {
   buildDeclarationSection,
   buildRenterCommentSection,
   buildSignatureCards,
-  listReportSigners,
 } from './parts/signatures';
 import { buildZoneSummarySection } from './parts/zoneSummary';
 import {

@@ -3,17 +3,19 @@ import type { Rates } from '../domain/entities/rental';
 import type { Snapshot } from '../domain/entities/snapshot';
 import { ZONE_REGIONS } from '../domain/entities/vehicle';
 import { FULL_TANK_EIGHTHS } from '../domain/limits';
+import { joinParts } from '../domain/text';
 import { DAY_MS, toTimestamp } from '../domain/time';
 import { formatTimestamp } from '../i18n/dateFormat';
+import type { Identity } from '../i18n/identityText';
 import {
   buildCardRow,
   buildSpacer,
   stackBlocks,
   type Block,
 } from './layout/blocks';
-import { buildText, joinParts } from './layout/text';
+import { buildText } from './layout/text';
 import { buildLegalSections, buildTextSection } from './parts/headings';
-import { buildIdentitySection, type Identity } from './parts/identityCards';
+import { buildIdentitySection } from './parts/identityCards';
 import { buildPageHeaders } from './parts/pageHeaders';
 import { buildReadingsSection } from './parts/readingCards';
 import { buildRatesSection } from './parts/settlement';

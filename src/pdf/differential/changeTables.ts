@@ -1,13 +1,10 @@
 import type { Comparison } from '../../domain/comparison';
+import { isEquipmentComplete } from '../../domain/equipmentStatus';
+import { describeEquipmentState, describeLevel } from '../../i18n/entryText';
 import { buildRow, type Block } from '../layout/blocks';
 import type { Section } from '../layout/sections';
 import { addRule } from '../layout/table';
 import { buildText } from '../layout/text';
-import {
-  describeEquipmentState,
-  describeLevel,
-  isEquipmentComplete,
-} from '../parts/entryText';
 import { buildTableSection } from '../parts/headings';
 import type { PdfContext } from '../pdfDocument';
 

@@ -1,10 +1,14 @@
+import type { ComparedZone } from '../../domain/comparedSubjects';
 import type { ZoneChange, ZoneComparison } from '../../domain/comparison';
-import { collapseWhitespace } from '../../domain/text';
+import { joinParts } from '../../domain/text';
 import { translateZoneName } from '../../i18n/domainText';
+import {
+  describeKnownDamage,
+  describeRewrittenNote,
+} from '../../i18n/entryText';
 import { addSpaceAbove, EMPTY_BLOCK } from '../layout/blocks';
 import type { Flow, Section } from '../layout/sections';
-import { buildParagraphs, joinParts } from '../layout/text';
-import { describeKnownDamage } from '../parts/entryText';
+import { buildParagraphs } from '../layout/text';
 import { buildHeadings } from '../parts/headings';
 import { LARGE_PHOTO_SIZE, PHOTO_ROW_GAP_PX } from '../parts/photoRows';
 import {
@@ -13,7 +17,6 @@ import {
 } from '../parts/status';
 import type { PdfContext } from '../pdfDocument';
 import { buildColumnLabels, buildPhotoPairs } from './columns';
-import type { ComparedZone } from './subjects';
 
 const CHANGE_APPEARANCES: Record<ZoneChange, StatusAppearance> = {
   newDamage: ZONE_STATUS_APPEARANCES.newDamage,
@@ -42,30 +45,21 @@ export function buildChangedZoneSection(
 
 /** Prints a note once when it is the only one or both reports agree, and labels each otherwise. */
 export function buildComparedNotes(
-  { before, after }: ZoneComparison,
+  zone: ZoneComparison,
   context: PdfContext,
 ): Flow[] {
-  const { t } = context;
-  const beforeNote = before?.note.trim() ?? '';
-  const afterNote = after?.note.trim() ?? beforeNote;
-  if (
-    beforeNote !== '' &&
-    collapseWhitespace(beforeNote) !== collapseWhitespace(afterNote)
-  ) {
+  const rewrittenNote = describeRewrittenNote(zone, context);
+  if (rewrittenNote) {
     return [
-      buildParagraphs(`${t('pdf.noteAt.checkin')} ${beforeNote}`, 'body', {
-        tone: 'muted',
-      }),
-      buildParagraphs(
-        `${t('pdf.noteAt.checkout')} ${afterNote || t('pdf.noNote')}`,
-        'body',
-      ),
+      buildParagraphs(rewrittenNote.before, 'body', { tone: 'muted' }),
+      buildParagraphs(rewrittenNote.after, 'body'),
     ];
   }
+  const note = (zone.after ?? zone.before)?.note.trim() ?? '';
   return [
-    buildParagraphs(afterNote, 'body'),
+    buildParagraphs(note, 'body'),
     buildParagraphs(
-      describeKnownDamage(after?.knownDamage ?? null, afterNote, context),
+      describeKnownDamage(zone.after?.knownDamage ?? null, note, context),
       'detail',
     ),
   ];

@@ -1,3 +1,4 @@
+import type { PhotoSets } from '../../domain/comparedSubjects';
 import type { Photo } from '../../domain/entities/photo';
 import type { ReportType } from '../../domain/entities/report';
 import {
@@ -10,12 +11,6 @@ import { buildText } from '../layout/text';
 import { GUTTER_PX } from '../layout/theme';
 import { buildPhoto, getFrameAspectRatio } from '../parts/photo';
 import type { PdfContext } from '../pdfDocument';
-
-/** The photos of one subject in the two reports. */
-export interface PhotoSets {
-  before: Photo[];
-  after: Photo[];
-}
 
 export function buildColumnPair(before: Block, after: Block): Block {
   return buildRow([{ block: before }, { block: after }]);

@@ -1,3 +1,8 @@
+import type {
+  ComparedSubjects,
+  ComparedZone,
+  PhotoSets,
+} from '../../domain/comparedSubjects';
 import { translateZoneName } from '../../i18n/domainText';
 import {
   buildRow,
@@ -12,8 +17,7 @@ import { buildHeadings } from '../parts/headings';
 import { buildStatusText, ZONE_STATUS_APPEARANCES } from '../parts/status';
 import type { PdfContext } from '../pdfDocument';
 import { buildComparedNotes } from './changedZones';
-import { buildColumnLabels, buildPhotoPairs, type PhotoSets } from './columns';
-import type { ComparedSubjects, ComparedZone } from './subjects';
+import { buildColumnLabels, buildPhotoPairs } from './columns';
 
 interface PhotoTableEntry {
   name: string;

@@ -1,6 +1,7 @@
 import { isZoneChanged, type Comparison } from '../../domain/comparison';
 import type { SignedContent } from '../../domain/entities/report';
 import { getFuelLabel, translateZoneName } from '../../i18n/domainText';
+import { abbreviateList } from '../../i18n/entryText';
 import {
   formatEighths,
   formatEighthsDifference,
@@ -9,7 +10,6 @@ import {
   formatNumber,
 } from '../../i18n/numberFormat';
 import type { Section } from '../layout/sections';
-import { abbreviateList } from '../parts/entryText';
 import { buildReadingsSection, type Reading } from '../parts/readingCards';
 import type { PdfContext } from '../pdfDocument';
 

@@ -1,3 +1,4 @@
+import { joinParts } from '../../domain/text';
 import { markup } from '../html';
 import { buildSpacer, stackBoxes, type Block, type Box } from './blocks';
 import { breakLines } from './lineBreaking';
@@ -40,22 +41,6 @@ export function buildParagraphs(
             : box;
         }),
       );
-}
-
-/** Joins the parts that have a value: `Ducato · 2024 · Diesel`. */
-export function joinParts(
-  parts: (string | number | false | null | undefined)[],
-  separator = ' · ',
-): string {
-  return parts.filter(Boolean).join(separator);
-}
-
-/** Sets a typed address on one line. */
-export function joinLines(text: string, separator: string): string {
-  return joinParts(
-    text.split('\n').map(line => line.trim()),
-    separator,
-  );
 }
 
 /** The last group takes the remainder. */

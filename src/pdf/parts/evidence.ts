@@ -1,12 +1,12 @@
 import type { Photo } from '../../domain/entities/photo';
-import type { SignedContent } from '../../domain/entities/report';
 import {
   formatFingerprint,
   formatReference,
   formatShortFingerprint,
 } from '../../domain/fingerprint';
+import { joinParts } from '../../domain/text';
 import { formatTimestamp } from '../../i18n/dateFormat';
-import { translateZoneName } from '../../i18n/domainText';
+import type { Signer } from '../../i18n/signatureText';
 import {
   addSpaceAbove,
   buildCardRow,
@@ -17,10 +17,9 @@ import {
 } from '../layout/blocks';
 import type { Section } from '../layout/sections';
 import { addRule } from '../layout/table';
-import { buildText, joinParts } from '../layout/text';
+import { buildText } from '../layout/text';
 import type { PdfContext } from '../pdfDocument';
 import { buildHeadings } from './headings';
-import type { Signer } from './signatures';
 
 interface SignedRecord {
   id: string;
@@ -48,26 +47,6 @@ export function buildFooterText(
       fingerprint: formatShortFingerprint(fingerprint),
     }),
   ]);
-}
-
-/** Names what `photo` shows: its item, its zone or the dashboard. */
-export function getPhotoSubject(
-  photo: Photo,
-  content: SignedContent,
-  { t, language }: PdfContext,
-): string {
-  const item = content.equipmentEntries.find(
-    entry => entry.id === photo.equipmentEntryId,
-  );
-  const zone = content.zoneEntries.find(
-    entry => entry.id === photo.zoneEntryId,
-  );
-  return (
-    item?.nameSnapshot ??
-    (zone
-      ? translateZoneName(zone.zoneNameSnapshot, language)
-      : t('pdf.dashboard'))
-  );
 }
 
 /** The hash of each file, then the full fingerprints, which end the document. */

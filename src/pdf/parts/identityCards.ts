@@ -1,11 +1,11 @@
-import type { Inspection } from '../../domain/entities/report';
-import type { Snapshot } from '../../domain/entities/snapshot';
+import { joinParts } from '../../domain/text';
+import { formatUtcOffset } from '../../i18n/dateFormat';
 import {
-  formatCalendarDate,
-  formatTimestamp,
-  formatUtcOffset,
-} from '../../i18n/dateFormat';
-import { formatLitres } from '../../i18n/numberFormat';
+  describePeriod,
+  listRenterDetails,
+  listVehicleDetails,
+  type Identity,
+} from '../../i18n/identityText';
 import {
   addSpaceAbove,
   buildCardRow,
@@ -14,18 +14,11 @@ import {
   type Block,
 } from '../layout/blocks';
 import type { Section } from '../layout/sections';
-import { buildText, joinLines, joinParts } from '../layout/text';
+import { buildText } from '../layout/text';
 import { measureTextWidthPx } from '../layout/textWidth';
 import type { PdfContext } from '../pdfDocument';
 import { buildPlate, measurePlateWidthPx } from './plate';
 
-export interface Identity {
-  vehicle: Omit<Snapshot['vehicle'], 'id'>;
-  renter: Omit<Snapshot['renter'], 'id'>;
-  rental: Pick<Snapshot['rental'], 'startAt' | 'endAt'>;
-}
-
-const COORDINATE_DECIMAL_COUNT = 5;
 const LINE_GAP_PX = 3;
 const PLATE_GAP_PX = 4;
 
@@ -59,28 +52,6 @@ export function buildIdentitySection(
   return { content: [buildCardRow(cards)] };
 }
 
-export function describeLocation(
-  { lat, lng }: Pick<Inspection, 'lat' | 'lng'>,
-  { t }: PdfContext,
-): string {
-  return lat === null || lng === null
-    ? t('pdf.locationNotRecorded')
-    : t('pdf.location', {
-        latitude: lat.toFixed(COORDINATE_DECIMAL_COUNT),
-        longitude: lng.toFixed(COORDINATE_DECIMAL_COUNT),
-      });
-}
-
-function describePeriod(
-  { startAt, endAt }: Identity['rental'],
-  context: PdfContext,
-): string {
-  return context.t('pdf.period', {
-    start: formatTimestamp(startAt, 'shortDateTime', context),
-    end: formatTimestamp(endAt, 'shortDateTime', context),
-  });
-}
-
 function buildCard(
   label: string,
   title: Block,
@@ -109,37 +80,4 @@ function buildVehicleTitle({ name, plate }: Identity['vehicle']): Block {
     nameWidthPx + PLATE_GAP_PX + measurePlateWidthPx(plate) <= widthPx
       ? inlineTitle(widthPx)
       : stackedTitle(widthPx);
-}
-
-function listVehicleDetails(
-  { model, year, fuelType, tankLitres, vin }: Identity['vehicle'],
-  { t, language }: PdfContext,
-): (string | null)[] {
-  return [
-    joinParts([
-      model,
-      year,
-      fuelType !== 'other' && t(`domain.fuelType.${fuelType}`),
-      fuelType !== 'electric' &&
-        tankLitres &&
-        formatLitres(tankLitres, language),
-    ]),
-    vin && `${t('pdf.vin')} ${vin}`,
-  ];
-}
-
-function listRenterDetails(
-  { email, phone, address, licenceNo, licenceExpiry }: Identity['renter'],
-  { t, language }: PdfContext,
-): (string | null)[] {
-  return [
-    email,
-    phone,
-    address && joinLines(address, ', '),
-    licenceNo && `${t('pdf.licence')} ${licenceNo}`,
-    licenceExpiry &&
-      t('pdf.licenceExpiry', {
-        date: formatCalendarDate(licenceExpiry, 'shortDate', language),
-      }),
-  ];
 }

@@ -1,8 +1,9 @@
 import type { Snapshot } from '../../domain/entities/snapshot';
+import { joinLines, joinParts } from '../../domain/text';
 import { markup, type Html } from '../html';
 import { buildRow, stackBlocks, type Block } from '../layout/blocks';
 import { addRule } from '../layout/table';
-import { buildText, joinLines, joinParts } from '../layout/text';
+import { buildText } from '../layout/text';
 import { measureTextWidthPx } from '../layout/textWidth';
 import { TONES } from '../layout/theme';
 import { getImageUri, type PdfContext, type PdfLayout } from '../pdfDocument';

@@ -1,36 +1,17 @@
 import type { SignedContent } from '../../domain/entities/report';
 import type { Signature } from '../../domain/entities/snapshot';
+import { joinParts } from '../../domain/text';
 import { formatTimestamp } from '../../i18n/dateFormat';
+import { describeDeclaration, type Signer } from '../../i18n/signatureText';
 import { markup } from '../html';
 import { buildCardRow, stackBlocks, type Block } from '../layout/blocks';
 import type { Section } from '../layout/sections';
-import { buildParagraphs, buildText, joinParts } from '../layout/text';
+import { buildParagraphs, buildText } from '../layout/text';
 import { getImageUri, type PdfContext } from '../pdfDocument';
 import { buildHeadings, buildTextSection } from './headings';
 
-export interface Signer {
-  role: string;
-  signature: Signature;
-}
-
 export const SIGNATURE_AREA_HEIGHT_PX = 56;
 const SIGNATURE_IMAGE_HEIGHT_PX = 48;
-
-export function listReportSigners(
-  { ownerSignature, renterSignature, declaration }: SignedContent,
-  { t }: PdfContext,
-): Signer[] {
-  const signers: Signer[] = [
-    { role: t('domain.owner'), signature: ownerSignature },
-  ];
-  if (renterSignature) {
-    signers.push({ role: t('domain.renter'), signature: renterSignature });
-  }
-  if (declaration) {
-    signers.push({ role: t('pdf.witness'), signature: declaration.signature });
-  }
-  return signers;
-}
 
 export function buildSignatureCards(
   signers: Signer[],
@@ -60,16 +41,12 @@ export function buildDeclarationSection(
   if (!declaration) {
     return { content: [] };
   }
-  const { t } = context;
-  const { reason, explanation, signature } = declaration;
-  const statement = t(`pdf.declaration.${reason}`, {
-    name: signature.signerName,
-  });
+  const title = context.t(`domain.renterDidNotSign.${declaration.reason}`);
   return {
-    ...buildHeadings(t(`domain.renterDidNotSign.${reason}`), context),
+    ...buildHeadings(title, context),
     frameTone: 'warning',
     content: [
-      buildParagraphs(joinParts([statement, explanation], '\n'), 'body'),
+      buildParagraphs(describeDeclaration(declaration, context), 'body'),
     ],
   };
 }

@@ -6,7 +6,7 @@ import {
   ZONE_MAP_SHAPES,
   ZONE_MAP_WIDTH,
 } from '../../domain/zoneMapPaths';
-import type { ZoneStatus } from '../../domain/zoneStatus';
+import { sortBySeverity, type ZoneStatus } from '../../domain/zoneStatus';
 import { markup, type Html } from '../html';
 import { buildRow, stackBlocks, type Block } from '../layout/blocks';
 import type { Section } from '../layout/sections';
@@ -28,13 +28,6 @@ export interface ZoneSummary {
   photoCount: number;
 }
 
-const STATUSES_BY_SEVERITY: ZoneStatus[] = [
-  'newDamage',
-  'knownDamage',
-  'repaired',
-  'pending',
-  'ok',
-];
 const MAX_ROW_COUNT_BESIDE_MAP = 12;
 const ROW_PADDING_PX = 4;
 const STATUS_WIDTH_PX = 150;
@@ -43,14 +36,6 @@ const MAP_WIDTH_PX = 312;
 /** In map units: room for the markers on the van's edge. */
 const MAP_PADDING = 12;
 const MARKER_RADIUS = 11;
-
-export function sortBySeverity<Zone extends { status: ZoneStatus }>(
-  zones: Zone[],
-): Zone[] {
-  return STATUSES_BY_SEVERITY.flatMap(status =>
-    zones.filter(zone => zone.status === status),
-  );
-}
 
 /** The zone map beside a row for each zone. A list that may leave the page starts with the damage. */
 export function buildZoneSummarySection(

@@ -1,6 +1,16 @@
 import type { ReportType, SignedContent } from '../../domain/entities/report';
 import type { EquipmentEntry } from '../../domain/entities/reportEntries';
+import {
+  isEquipmentComplete,
+  isEquipmentUnchanged,
+} from '../../domain/equipmentStatus';
 import { translateZoneName } from '../../i18n/domainText';
+import {
+  abbreviateList,
+  describeEquipmentState,
+  describeLevel,
+  getPhotoSubject,
+} from '../../i18n/entryText';
 import {
   addSpaceAbove,
   buildRow,
@@ -11,13 +21,6 @@ import type { Section } from '../layout/sections';
 import { buildTwoColumnRows, buildValueRow } from '../layout/table';
 import { buildText } from '../layout/text';
 import type { Tone } from '../layout/theme';
-import {
-  abbreviateList,
-  describeEquipmentState,
-  describeLevel,
-  isEquipmentComplete,
-} from '../parts/entryText';
-import { getPhotoSubject } from '../parts/evidence';
 import { buildHeadings, buildTableSection } from '../parts/headings';
 import { buildPhotoRows, SMALL_PHOTO_SIZE } from '../parts/photoRows';
 import { buildStatusText } from '../parts/status';
@@ -138,7 +141,7 @@ function getEquipmentTone(entry: EquipmentEntry, type: ReportType): Tone {
   if (isEquipmentComplete(entry)) {
     return 'muted';
   }
-  const isUnchanged =
-    entry.previous?.state === entry.state && entry.previous.qty === entry.qty;
-  return type === 'checkin' || isUnchanged ? 'warning' : 'danger';
+  return type === 'checkin' || isEquipmentUnchanged(entry)
+    ? 'warning'
+    : 'danger';
 }

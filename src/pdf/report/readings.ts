@@ -1,16 +1,16 @@
 import type { SignedContent } from '../../domain/entities/report';
 import { convertEighthsToLitres } from '../../domain/fuel';
+import { joinParts } from '../../domain/text';
 import { getFuelLabel } from '../../i18n/domainText';
+import type { Identity } from '../../i18n/identityText';
 import {
   formatEighths,
   formatKilometres,
   formatLitres,
   formatMoney,
 } from '../../i18n/numberFormat';
-import { joinParts } from '../layout/text';
-import type { Identity } from '../parts/identityCards';
+import { describeBalance } from '../../i18n/settlementText';
 import type { Reading } from '../parts/readingCards';
-import { describeBalance } from '../parts/settlement';
 import type { PdfContext } from '../pdfDocument';
 
 export function describeOdometer(
@@ -71,7 +71,7 @@ export function describeSettledDeposit(
   context: PdfContext,
 ): Reading {
   const { t, language } = context;
-  const { label, amount, tone, isProvisional } = describeBalance(
+  const { label, amount, isDue, isProvisional } = describeBalance(
     checkout,
     context,
   );
@@ -83,7 +83,7 @@ export function describeSettledDeposit(
   return {
     label,
     value: amount,
-    tone,
+    tone: isDue ? 'danger' : 'ink',
     detail: joinParts(
       [
         t('pdf.depositHeld', { deposit }),

@@ -4,14 +4,15 @@ import type { ZoneEntry } from '../../domain/entities/reportEntries';
 import {
   getZoneStatus,
   listZonePhotos,
+  sortBySeverity,
   type ZoneStatus,
 } from '../../domain/zoneStatus';
 import { translateZoneName } from '../../i18n/domainText';
+import { describeKnownDamage } from '../../i18n/entryText';
 import { addSpaceAbove, buildRow, type Block } from '../layout/blocks';
 import { stackFlows, type Flow, type Section } from '../layout/sections';
 import { buildValueColumn } from '../layout/table';
 import { buildParagraphs, buildText } from '../layout/text';
-import { describeKnownDamage } from '../parts/entryText';
 import { buildHeadings } from '../parts/headings';
 import { buildPhoto, getFrameAspectRatio } from '../parts/photo';
 import {
@@ -22,7 +23,7 @@ import {
   type PhotoTile,
 } from '../parts/photoRows';
 import { ZONE_STATUS_APPEARANCES } from '../parts/status';
-import { sortBySeverity, type ZoneSummary } from '../parts/zoneSummary';
+import type { ZoneSummary } from '../parts/zoneSummary';
 import type { PdfContext } from '../pdfDocument';
 
 interface ReportZone extends ZoneSummary {

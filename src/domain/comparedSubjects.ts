@@ -1,15 +1,17 @@
-import type {
-  Comparison,
-  EquipmentChange,
-  ZoneComparison,
-} from '../../domain/comparison';
-import type { SignedContent } from '../../domain/entities/report';
-import { listEquipmentPhotos, listZonePhotos } from '../../domain/zoneStatus';
-import type { PhotoSets } from './columns';
+import type { Comparison, EquipmentChange, ZoneComparison } from './comparison';
+import type { Photo } from './entities/photo';
+import type { Inspection } from './entities/report';
+import { listEquipmentPhotos, listZonePhotos } from './zoneStatus';
+
+/** The photos of one subject in the two reports. */
+export interface PhotoSets {
+  before: Photo[];
+  after: Photo[];
+}
 
 export type ComparedZone = ZoneComparison & { photos: PhotoSets };
 
-/** Everything whose photos the differential PDF prints. */
+/** Everything whose photos a comparison shows. */
 export interface ComparedSubjects {
   zones: ComparedZone[];
   changedEquipment: (EquipmentChange & { photos: PhotoSets })[];
@@ -18,8 +20,8 @@ export interface ComparedSubjects {
 
 export function listComparedSubjects(
   { zones, equipmentChanges }: Comparison,
-  checkin: SignedContent,
-  checkout: SignedContent,
+  checkin: Inspection,
+  checkout: Inspection,
 ): ComparedSubjects {
   return {
     zones: zones.map(zone => ({

@@ -1,7 +1,7 @@
 import type { ServerResponse } from 'node:http';
 import { text } from 'node:stream/consumers';
 import type { Browser } from 'playwright-core';
-import type { Connect, InlineConfig, Plugin, ProxyOptions } from 'vite';
+import type { Connect, InlineConfig, Logger, Plugin, ProxyOptions } from 'vite';
 
 import { API_PROXY_PATH, MAILS_PATH, PDF_RENDERER_PATH } from '../routes';
 import viteConfig from '../vite.config';
@@ -26,8 +26,10 @@ export async function startPreviewServer(
   const listenOptions = { host: LOOPBACK_HOST, port, strictPort: true };
   const config: InlineConfig = vite.mergeConfig(viteConfig, {
     configFile: false,
-    clearScreen: false,
-    logLevel: buildDirectory ? 'error' : 'warn',
+    logLevel: 'error',
+    customLogger: omitSocketErrors(
+      vite.createLogger('error', { allowClearScreen: false }),
+    ),
     plugins: [createRoutesPlugin(backend, cleanupStack)],
     server: {
       ...listenOptions,
@@ -47,6 +49,18 @@ export async function startPreviewServer(
     await server.listen();
   }
   return `http://${LOOPBACK_HOST}:${port}`;
+}
+
+/** Each relaunch resets the app's WebSocket, which the proxy would log with a stack trace. */
+function omitSocketErrors(logger: Logger): Logger {
+  return {
+    ...logger,
+    error(message, options) {
+      if (!message.includes('ws proxy')) {
+        logger.error(message, options);
+      }
+    },
+  };
 }
 
 function buildApiProxy(apiUrl: string): ProxyOptions {

@@ -1,0 +1,91 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page, type ViewportSize } from '@playwright/test';
+
+import type { Language } from '../../src/domain/entities/fields';
+import { writeOutputFile } from './files';
+
+interface Variant {
+  colorScheme: 'dark' | 'light';
+  viewport: ViewportSize;
+}
+
+export const PHONE_VIEWPORT = { width: 390, height: 844 };
+
+const DARK: Variant = { colorScheme: 'dark', viewport: PHONE_VIEWPORT };
+const LIGHT: Variant = { ...DARK, colorScheme: 'light' };
+const SMALL: Variant = { ...DARK, viewport: { width: 320, height: 568 } };
+
+const IDLE_FRAME_COUNT = 8;
+const IDLE_TIMEOUT_MS = 2000;
+
+/**
+ * Writes `<name>.<language>-<theme>-<width>.png` for each variant. Languages
+ * other than English use the small phone only, where long words overflow first.
+ */
+export async function captureScreen(
+  page: Page,
+  name: string,
+  language: Language,
+): Promise<void> {
+  for (const variant of language === 'en' ? [DARK, LIGHT, SMALL] : [SMALL]) {
+    const fileName = `${name}.${language}-${variant.colorScheme}-${variant.viewport.width}.png`;
+    await applyVariant(page, variant);
+    await writeOutputFile(fileName, await page.screenshot());
+    // A soft assertion lets the test write its remaining screens before it fails.
+    expect
+      .soft(await findSeriousViolations(page), `axe violations in ${fileName}`)
+      .toEqual([]);
+  }
+  await applyVariant(page, DARK);
+}
+
+async function applyVariant(
+  page: Page,
+  { colorScheme, viewport }: Variant,
+): Promise<void> {
+  await page.emulateMedia({ colorScheme });
+  await page.setViewportSize(viewport);
+  await waitUntilIdle(page);
+}
+
+/** Waits for fonts, images and DOM changes. The timeout allows for endless animations. */
+function waitUntilIdle(page: Page): Promise<void> {
+  return page.evaluate(
+    async ({ frameCount, timeoutMs }) => {
+      const deadlineMs = Date.now() + timeoutMs;
+      let idleFrameCount = 0;
+      const observer = new MutationObserver(() => {
+        idleFrameCount = 0;
+      });
+      observer.observe(document, {
+        subtree: true,
+        childList: true,
+        attributes: true,
+      });
+      while (idleFrameCount < frameCount && Date.now() < deadlineMs) {
+        await new Promise(requestAnimationFrame);
+        const isLoaded =
+          document.fonts.status === 'loaded' &&
+          [...document.images].every(image => image.complete);
+        idleFrameCount = isLoaded ? idleFrameCount + 1 : 0;
+      }
+      observer.disconnect();
+    },
+    { frameCount: IDLE_FRAME_COUNT, timeoutMs: IDLE_TIMEOUT_MS },
+  );
+}
+
+async function findSeriousViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    // The page has no frames, so the scan needs no second page to merge results.
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    // This rule concerns a browser's Tab key. Screen readers scroll a native view themselves.
+    .disableRules('scrollable-region-focusable')
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`),
+    );
+}

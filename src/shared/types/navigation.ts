@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Language } from '../../domain/entities/fields';
 import type { Photo } from '../../domain/entities/photo';
 import type { PhotoTarget } from '../../services/media/captureService';
 import type { PdfSource } from '../../services/pdf/pdfFileService';
@@ -40,6 +41,8 @@ export type StackRoutes = {
     photoId: string;
     plate: string;
     title: string;
+    /** Replaces the app's language, as on the renter's step. */
+    language?: Language;
   };
   Settlement: { reportId: string };
   Signing: { reportId: string };

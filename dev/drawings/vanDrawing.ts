@@ -54,7 +54,7 @@ export const SCRATCH_CENTERS: Record<DrawingSubject, { x: number; y: number }> =
     equipment: { x: 0.555, y: 0.78 },
   };
 
-const PHOTO_SCALE = 2;
+const PHOTO_SCALE = 1.2;
 const JPEG_QUALITY = 0.9;
 
 /** Returns the drawing as an SVG `data:` URL. */
@@ -71,7 +71,7 @@ export function buildDrawingUrl(
   return `data:image/svg+xml,${encodeURIComponent(svg)}`;
 }
 
-/** Returns the drawing as a JPEG of 1600×1200 pixels. */
+/** Returns the drawing as a JPEG of 960×720 pixels. */
 export async function renderDrawingJpeg(
   subject: DrawingSubject,
   options?: DrawingOptions,

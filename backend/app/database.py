@@ -1,6 +1,6 @@
 import asyncio
 from collections.abc import AsyncIterator, Awaitable, Callable
-from contextlib import asynccontextmanager
+from contextlib import asynccontextmanager, suppress
 
 import psycopg
 from psycopg import sql
@@ -37,6 +37,9 @@ def run_with_session(
 
 
 def create_database_if_absent(settings: DatabaseSettings) -> None:
+    # Some hosts give no access to the `postgres` database, so it is used only when needed.
+    with suppress(psycopg.OperationalError), psycopg.connect(settings.database_url):
+        return
     name = str(settings.sqlalchemy_url.database)
     with psycopg.connect(settings.database_url, dbname="postgres", autocommit=True) as connection:
         if not connection.execute("SELECT FROM pg_database WHERE datname = %s", [name]).rowcount:

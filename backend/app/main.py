@@ -1,5 +1,6 @@
 """The API. Run it with `uvicorn app.main:app`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -16,9 +17,14 @@ from app.services.hint_hub import open_hint_hub
 from app.settings import Settings
 from app.task_queue import create_task_queue
 
+# One push allocates thousands of containers without a cycle. At Python's default threshold,
+# the collector scans them several times in each request.
+GC_THRESHOLD_OBJECT_COUNT = 50_000
+
 
 @asynccontextmanager
 async def open_resources(app: FastAPI) -> AsyncIterator[None]:
+    gc.set_threshold(GC_THRESHOLD_OBJECT_COUNT)
     settings = Settings()
     async with open_database(settings) as create_session, open_hint_hub(settings) as hint_hub:
         with create_task_queue(settings) as task_queue:

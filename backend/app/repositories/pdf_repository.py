@@ -8,6 +8,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.models import Account, Media, Record, RecordPdf
 
+# RETURNING makes SQLAlchemy send all rows in one statement.
+INSERT_PDFS = insert(RecordPdf).on_conflict_do_nothing().returning(RecordPdf.media_id)
+
 
 class PdfReference(NamedTuple):
     record_id: UUID
@@ -24,7 +27,7 @@ class PdfReceipt(NamedTuple):
 async def add_pdfs(session: AsyncSession, account_id: UUID, pdfs: list[PdfReference]) -> None:
     connection = await session.connection()
     await connection.execute(
-        insert(RecordPdf).on_conflict_do_nothing(),
+        INSERT_PDFS,
         [{"account_id": account_id, **pdf._asdict()} for pdf in pdfs],
     )
 

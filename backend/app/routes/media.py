@@ -30,7 +30,8 @@ READ_ERRORS = document_errors(ErrorCode.NOT_FOUND, ErrorCode.INVALID_REQUEST)
 class InMemoryMultiPartParser(MultiPartParser):
     """Keeps the upload out of temporary files, which would not be encrypted."""
 
-    spool_max_size = MAX_MEDIA_BYTES
+    # Zero disables the rollover to disk. `BodyLimitMiddleware` bounds the size.
+    spool_max_size = 0
 
 
 async def read_file_field(request: Request) -> tuple[bytes, str | None]:

@@ -21,9 +21,7 @@ Email = Annotated[
 ]
 DeviceName = Annotated[
     str,
-    StringConstraints(
-        strip_whitespace=True, min_length=1, max_length=MAX_NAME_LENGTH, pattern=r"^[^\x00]*$"
-    ),
+    StringConstraints(strip_whitespace=True, max_length=MAX_NAME_LENGTH, pattern=r"^[^\x00]*$"),
 ]
 
 

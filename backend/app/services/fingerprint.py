@@ -14,7 +14,7 @@ NON_CANONICAL_PATTERNS = (
     # A whole float: RFC 8785 writes `1.0` as `1`.
     re.compile(rb"\.0[,\]}]"),
     # An exponent: RFC 8785 starts to use one at other magnitudes.
-    re.compile(rb"e[-+]?[0-9]+[,\]}]"),
+    re.compile(rb"e[-+][0-9]+[,\]}]"),
     # A key with a character from U+E000 to U+FFFF, which UTF-16 sorts after emoji.
     re.compile(rb'\xee(?:[^"\\\xee]|\\.)*+":'),
     re.compile(rb'\xef(?:[^"\\\xef]|\\.)*+":'),
@@ -28,7 +28,7 @@ def canonicalise_json(content: JsonObject) -> bytes:
         if not any(pattern.search(sorted_json) for pattern in NON_CANONICAL_PATTERNS):
             return sorted_json
     # RFC 8785 treats every number as a double, but the library refuses an `int` above 2**53.
-    return rfc8785.dumps(json.loads(orjson.dumps(content), parse_int=float))
+    return rfc8785.dumps(json.loads(json.dumps(content), parse_int=float))
 
 
 def compute_fingerprint(signed_content: JsonObject) -> str:

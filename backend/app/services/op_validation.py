@@ -7,6 +7,7 @@ from uuid import UUID
 
 import orjson
 from pydantic import TypeAdapter, ValidationError
+from rfc8785 import CanonicalizationError
 
 from app.errors import OpRejectedError
 from app.schemas.base import JsonObject
@@ -65,7 +66,10 @@ def find_violations(op: PushOp, known_fields: JsonObject) -> Iterator[str]:
 
 
 def check_fingerprint(record: JsonObject) -> None:
-    expected_fingerprint = compute_fingerprint(record["signedContent"])
+    try:
+        expected_fingerprint = compute_fingerprint(record["signedContent"])
+    except CanonicalizationError as error:
+        raise OpRejectedError(RejectionReason.INVALID_RECORD, f"signedContent: {error}") from error
     if record["fingerprint"] != expected_fingerprint:
         raise OpRejectedError(
             RejectionReason.FINGERPRINT_MISMATCH,

@@ -25,8 +25,8 @@ def compute_hmac(settings: Settings, purpose: str, message: str) -> bytes:
     return hmac.digest(secret, f"{purpose}:{message}".encode(), "sha256")
 
 
-def derive_token_key(settings: Settings) -> bytes:
-    return compute_hmac(settings, "token", JWT_ALGORITHM)
+def derive_token_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.from_secret(compute_hmac(settings, "token", JWT_ALGORITHM), JWT_ALGORITHM)
 
 
 def encode_token(settings: Settings, identity: DeviceIdentity) -> str:

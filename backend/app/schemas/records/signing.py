@@ -1,6 +1,8 @@
 """The parts that a signed report and an addendum have in common."""
 
-from typing import Literal
+from typing import Annotated, Literal
+
+from pydantic import BeforeValidator
 
 from app.schemas.records.branding import BrandingSnapshot
 from app.schemas.records.fields import (
@@ -16,13 +18,24 @@ from app.schemas.records.rental import RentalSnapshot, RenterSnapshot
 from app.schemas.records.vehicle import VehicleSnapshot
 
 
+def require_type(expected_type: type) -> BeforeValidator:
+    """`Literal` compares with `==`, so it takes `true` for 1 and 0 for `false`. Zod does not."""
+
+    def check_type(value: object) -> object:
+        if type(value) is not expected_type:
+            raise ValueError(f"type must be {expected_type.__name__}")
+        return value
+
+    return BeforeValidator(check_type)
+
+
 class Signature(MediaReference):
     signerName: Name
     signedAt: Timestamp
 
 
 class SignedSnapshot(StrictObject):
-    formatVersion: Literal[1]
+    formatVersion: Annotated[Literal[1], require_type(int)]
     vehicle: VehicleSnapshot
     renter: RenterSnapshot
     rental: RentalSnapshot
@@ -31,7 +44,7 @@ class SignedSnapshot(StrictObject):
 
 
 class SignedRecord(Versioned):
-    deleted: Literal[False]
+    deleted: Annotated[Literal[False], require_type(bool)]
     status: Literal["signed", "finalised"]
     fingerprint: Sha256
     pdfMediaId: Id | None

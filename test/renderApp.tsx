@@ -3,6 +3,8 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '../App';
+import { TabNavigator } from '../src/navigation/TabNavigator';
+import type { StackRoutes } from '../src/shared/types/navigation';
 import { flushMicrotasks, type TestPhone } from './testPhone';
 
 const PHONE_METRICS = {
@@ -53,6 +55,15 @@ export async function performAction(action: () => unknown) {
     await flushMicrotasks();
     jest.advanceTimersByTime(ANIMATION_DURATION_MS);
   });
+}
+
+/** Navigates straight to a stack screen, for tests that are not about the way there. */
+export function openScreen<Route extends keyof StackRoutes>(
+  routeName: Route,
+  params?: StackRoutes[Route],
+) {
+  const { navigation } = screen.UNSAFE_getByType(TabNavigator).props;
+  return performAction(() => navigation.navigate(routeName, params));
 }
 
 export async function pressControl(name: string | RegExp, role = 'button') {

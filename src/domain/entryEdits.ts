@@ -3,6 +3,7 @@ import type {
   EquipmentState,
   ZoneEntry,
 } from './entities/reportEntries';
+import { isEquipmentUnchanged } from './equipmentStatus';
 
 /** In a zone with known damage, `ok` means repaired. Elsewhere, `unchanged` equals `ok`. */
 export type ZoneOutcome = 'ok' | 'unchanged' | 'newDamage';
@@ -12,6 +13,21 @@ export function getZoneOutcome(entry: ZoneEntry): ZoneOutcome | null {
     return entry.hasNewDamage ? 'newDamage' : 'unchanged';
   }
   return entry.condition;
+}
+
+/** What leaving a zone confirms: no damage, its earlier state, or an outcome that the user chose. */
+export function getZoneConfirmation(
+  entry: ZoneEntry,
+  items: EquipmentEntry[],
+): 'ok' | 'unchanged' | 'edited' {
+  if (entry.hasNewDamage || (entry.knownDamage && entry.condition === 'ok')) {
+    return 'edited';
+  }
+  const faultyItems = items.filter(item => item.state !== 'present');
+  if (!faultyItems.every(isEquipmentUnchanged)) {
+    return entry.condition === null && !entry.knownDamage ? 'ok' : 'edited';
+  }
+  return entry.knownDamage || faultyItems.length > 0 ? 'unchanged' : 'ok';
 }
 
 export function applyZoneOutcome(

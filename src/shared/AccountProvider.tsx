@@ -3,7 +3,8 @@ import { useEffect, useMemo, type ReactNode } from 'react';
 
 import type { AccountServices } from '../services/session/openAccount';
 import { createSyncStore } from '../store/syncStore';
-import { AccountContext } from './contexts';
+import { createWizardStore } from '../store/wizardStore';
+import { AccountContext, useAdapters } from './contexts';
 import {
   createQueryClient,
   refreshRecordQueries,
@@ -17,19 +18,32 @@ interface AccountProviderProps {
 
 /** Gives each account its own query cache, and keeps it current. */
 export function AccountProvider({ services, children }: AccountProviderProps) {
+  const { preferenceStore } = useAdapters();
   const account = useMemo(
     () => ({
       services,
       syncStore: createSyncStore(services.sync),
+      wizardStore: createWizardStore(preferenceStore, services.drafts),
       queryClient: createQueryClient(),
     }),
-    [services],
+    [services, preferenceStore],
   );
-  const { queryClient, syncStore } = account;
+  const { queryClient, syncStore, wizardStore } = account;
 
   useEffect(
     () => services.subscribeToChanges(() => refreshRecordQueries(queryClient)),
     [services, queryClient],
+  );
+  useEffect(
+    () =>
+      services.subscribeToChanges(() => {
+        // After a failure, the next commit prunes again.
+        wizardStore
+          .getState()
+          .pruneSteps()
+          .catch(() => undefined);
+      }),
+    [services, wizardStore],
   );
   useEffect(
     () =>

@@ -6,6 +6,7 @@ import type { AccountServices } from '../services/session/openAccount';
 import type { PreferencesState } from '../store/preferencesStore';
 import type { SessionStore, SessionStoreState } from '../store/sessionStore';
 import type { SyncStore, SyncStoreState } from '../store/syncStore';
+import type { WizardStore, WizardStoreState } from '../store/wizardStore';
 
 /** Exists for as long as the app runs. */
 interface AppDependencies {
@@ -18,6 +19,7 @@ interface AppDependencies {
 interface AccountDependencies {
   services: AccountServices;
   syncStore: SyncStore;
+  wizardStore: WizardStore;
 }
 
 export const AppContext = createContext<AppDependencies | null>(null);
@@ -47,6 +49,12 @@ export function useSyncStatus<Value>(
   selector: (state: SyncStoreState) => Value,
 ): Value {
   return useStore(useAccountDependencies().syncStore, selector);
+}
+
+export function useWizardStore<Value>(
+  selector: (state: WizardStoreState) => Value,
+): Value {
+  return useStore(useAccountDependencies().wizardStore, selector);
 }
 
 function useAppDependencies(): AppDependencies {

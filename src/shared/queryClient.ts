@@ -17,8 +17,8 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-export function refreshRecordQueries(queryClient: QueryClient): void {
-  queryClient.invalidateQueries({ queryKey: [RECORD_QUERY_KEY] });
+export function refreshRecordQueries(queryClient: QueryClient): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: [RECORD_QUERY_KEY] });
 }
 
 export function retryFailedMediaQueries(queryClient: QueryClient): void {

@@ -1,4 +1,4 @@
-import { and, desc, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
 
 import {
   isSignedReport,
@@ -77,6 +77,23 @@ export function listDraftSummaries(
     and(eq(reports.status, 'draft'), eq(reports.deleted, false)),
     limit,
   );
+}
+
+export async function selectDraftIds(
+  executor: Executor,
+  reportIds: string[],
+): Promise<string[]> {
+  const rows = await executor
+    .select({ id: reports.id })
+    .from(reports)
+    .where(
+      and(
+        inArray(reports.id, reportIds),
+        eq(reports.status, 'draft'),
+        eq(reports.deleted, false),
+      ),
+    );
+  return rows.map(row => row.id);
 }
 
 export function listUnsentSummaries(

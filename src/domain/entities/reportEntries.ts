@@ -11,7 +11,7 @@ import {
 } from './fields';
 import { photoSchema } from './photo';
 import { unitPriceCentsSchema } from './rental';
-import { LEVEL_KINDS, ZONE_REGIONS } from './vehicle';
+import { LEVEL_KINDS, ZONE_REGIONS, type LevelKind } from './vehicle';
 
 /** Damage that an earlier report or addendum recorded in the same zone. */
 const knownDamageSchema = z.object({
@@ -69,6 +69,12 @@ export const CLEANLINESS_LEVELS = ['clean', 'fair', 'dirty'] as const;
 
 const levelValueSchema = z.enum([...FILL_LEVELS, ...CLEANLINESS_LEVELS]);
 export type LevelValue = z.infer<typeof levelValueSchema>;
+
+export function listLevelValues(kind: LevelKind): readonly LevelValue[] {
+  return kind === 'insideCleanliness' || kind === 'outsideCleanliness'
+    ? CLEANLINESS_LEVELS
+    : FILL_LEVELS;
+}
 
 export const levelEntrySchema = z.object({
   kind: z.enum(LEVEL_KINDS),

@@ -35,12 +35,12 @@ export function createCaptureService(
 ) {
   const { clock, fileStore, imageProcessor, random } = adapters;
 
-  /** Returns how many bytes the user must free before capturing, or 0. */
-  async function getMissingByteCount(): Promise<number> {
-    return Math.max(
-      0,
-      REQUIRED_FREE_BYTES - (await fileStore.getFreeByteCount()),
-    );
+  async function assertFreeStorage(): Promise<void> {
+    const missingByteCount =
+      REQUIRED_FREE_BYTES - (await fileStore.getFreeByteCount());
+    if (missingByteCount > 0) {
+      throw new StorageFullError(missingByteCount);
+    }
   }
 
   /** Stores the file's bytes unchanged. */
@@ -50,10 +50,7 @@ export function createCaptureService(
     ownerId: string,
   ): Promise<Photo> {
     const takenAtMs = clock.getTimeMs();
-    const missingByteCount = await getMissingByteCount();
-    if (missingByteCount > 0) {
-      throw new StorageFullError(missingByteCount);
-    }
+    await assertFreeStorage();
     const base64 = await media.readFile(path);
     const mime = getImageMime(base64);
     const size = await imageProcessor.measureImage(base64);
@@ -93,5 +90,5 @@ export function createCaptureService(
     };
   }
 
-  return { getMissingByteCount, storePhoto, storeSignature };
+  return { assertFreeStorage, storePhoto, storeSignature };
 }

@@ -4,6 +4,7 @@ import { getRecord } from '../../database/repositories/recordRepository';
 import {
   findLatestSignedReport,
   listRentalReports,
+  selectDraftIds,
 } from '../../database/repositories/reportRepository';
 import { readVehicleLayout } from '../../database/repositories/vehicleRepository';
 import { createDraftContent } from '../../domain/draftCreation';
@@ -30,6 +31,7 @@ export function createDraftService(context: ServiceContext) {
   const { clock, locationProvider, random } = context.adapters;
   const { saveRecord, deleteRecord } = createRecordWriter(context);
   const { editDraft } = createDraftEditor(context);
+  const locationRequests = new Map<string, Promise<void>>();
 
   /** Returns the id of an editable draft, reusing the rental's draft of that `type` if it has one. */
   function startDraft(rentalId: string, type: ReportType): Promise<string> {
@@ -61,6 +63,16 @@ export function createDraftService(context: ServiceContext) {
     return database.runTransaction(transaction =>
       deleteRecord(transaction, 'report', reportId),
     );
+  }
+
+  /** Returns those of `reportIds` that are neither signed nor deleted. */
+  function filterDraftIds(reportIds: string[]): Promise<string[]> {
+    return database.runQuery(executor => selectDraftIds(executor, reportIds));
+  }
+
+  /** Resolves when the location request of a new draft has ended, with or without a position. */
+  async function waitForLocation(reportId: string): Promise<void> {
+    await locationRequests.get(reportId);
   }
 
   /** Runs in the background for each new draft. The user can also repeat it. */
@@ -132,11 +144,21 @@ export function createDraftService(context: ServiceContext) {
       }),
     });
     // On failure the draft keeps no location, which its screens and PDF state.
-    recordLocation(id).catch(() => undefined);
+    const locationRequest = recordLocation(id)
+      .catch(() => undefined)
+      .finally(() => locationRequests.delete(id));
+    locationRequests.set(id, locationRequest);
     return id;
   }
 
-  return { startDraft, continueDraft, deleteDraft, recordLocation };
+  return {
+    startDraft,
+    continueDraft,
+    deleteDraft,
+    filterDraftIds,
+    recordLocation,
+    waitForLocation,
+  };
 }
 
 function assertReportCanStart(

@@ -42,10 +42,7 @@ export function createPhotoService(
   const { database, adapters } = context;
   const { editDraft } = createDraftEditor(context);
 
-  function getPhotoSet({
-    kind,
-    reportId,
-  }: PhotoOwner): Promise<{
+  function getPhotoSet({ kind, reportId }: PhotoOwner): Promise<{
     photos: Photo[];
     plate: string;
     remainingCount: number;
@@ -62,6 +59,14 @@ export function createPhotoService(
         remainingCount: MAX_COUNT_BY_OWNER_KIND[kind] - photos.length,
       };
     });
+  }
+
+  /** Returns how many more photos `owner` can hold. Rejects when it is full or storage is low. */
+  async function requireCapacity(owner: PhotoOwner): Promise<number> {
+    const { photos, remainingCount } = await getPhotoSet(owner);
+    assertBelowPhotoLimit(owner, photos);
+    await capture.assertFreeStorage();
+    return remainingCount;
   }
 
   /** Stores the photo and deletes its temporary file. On failure the owner is unchanged. */
@@ -120,7 +125,7 @@ export function createPhotoService(
     addPhoto,
     removePhoto,
     saveAnnotations,
-    getMissingByteCount: capture.getMissingByteCount,
+    requireCapacity,
   };
 }
 

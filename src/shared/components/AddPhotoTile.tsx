@@ -2,15 +2,20 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { Tone } from '../theme/theme';
 import { useTheme } from '../theme/ThemeProvider';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 
 interface AddPhotoTileProps {
   tone?: Tone;
+  icon?: IconName;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The dashed outline of a missing photo. Its parent handles the press. */
-export function AddPhotoTile({ tone = 'primary', style }: AddPhotoTileProps) {
+export function AddPhotoTile({
+  tone = 'primary',
+  icon = 'camera-plus',
+  style,
+}: AddPhotoTileProps) {
   const { color, radius } = useTheme();
 
   return (
@@ -21,7 +26,7 @@ export function AddPhotoTile({ tone = 'primary', style }: AddPhotoTileProps) {
         style,
       ]}
     >
-      <Icon name="camera-plus" tone={tone} />
+      <Icon name={icon} tone={tone} />
     </View>
   );
 }

@@ -1,0 +1,106 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { PhotoOwner } from '../../../../services/reports/photoService';
+import { Banner } from '../../../../shared/components/Banner';
+import {
+  Button,
+  type ButtonAction,
+} from '../../../../shared/components/Button';
+import type { IconName } from '../../../../shared/components/Icon';
+import { IconButton } from '../../../../shared/components/IconButton';
+import { Touchable } from '../../../../shared/components/Touchable';
+import type { Theme } from '../../../../shared/theme/theme';
+import { useThemedStyles } from '../../../../shared/theme/ThemeProvider';
+import { useCaptureBlocker } from '../../hooks/useCaptureBlocker';
+
+const SHUTTER_SIZE = 78;
+/** Fits the longest word of a label. On a narrow screen the shutter moves left to make room. */
+const MIN_ACTION_WIDTH = 132;
+const MAX_ACTION_FONT_SCALE = 1.15;
+
+export interface CameraAction extends ButtonAction {
+  trailingIcon?: IconName;
+  disabled?: boolean;
+}
+
+interface CameraControlsProps {
+  owner: PhotoOwner;
+  isCameraReady: boolean;
+  onCapture: () => void;
+  onImport: () => void;
+  action: CameraAction;
+  children: ReactNode;
+}
+
+export function CameraControls({
+  owner,
+  isCameraReady,
+  onCapture,
+  onImport,
+  action,
+  children,
+}: CameraControlsProps) {
+  const { t } = useTranslation();
+  const styles = useThemedStyles(createStyles);
+  const { fontScale } = useWindowDimensions();
+  const blockerMessage = useCaptureBlocker(owner);
+  const isBlocked = blockerMessage !== null;
+  const minWidth =
+    MIN_ACTION_WIDTH * Math.min(fontScale, MAX_ACTION_FONT_SCALE);
+
+  return (
+    <View style={styles.panel}>
+      {isBlocked && <Banner tone="danger" message={blockerMessage} />}
+      {children}
+      <View style={styles.row}>
+        <View style={styles.side}>
+          <IconButton
+            icon="image-multiple-outline"
+            accessibilityLabel={t('wizard.camera.import')}
+            disabled={isBlocked}
+            onPress={onImport}
+          />
+        </View>
+        <Touchable
+          aria-label={t('wizard.camera.takePhoto')}
+          disabled={isBlocked || !isCameraReady}
+          onPress={() => onCapture()}
+          style={styles.shutter}
+        >
+          <View style={styles.shutterDisc} />
+        </Touchable>
+        <View style={[styles.side, { minWidth }]}>
+          <Button {...action} style={styles.action} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+function createStyles({ color, radius, size, spacing }: Theme) {
+  return StyleSheet.create({
+    panel: {
+      gap: spacing.md,
+      paddingHorizontal: spacing.gutter,
+      paddingVertical: spacing.md,
+    },
+    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    side: { flex: 1, minWidth: size.touchTarget },
+    shutter: {
+      width: SHUTTER_SIZE,
+      height: SHUTTER_SIZE,
+      padding: spacing.xs,
+      borderWidth: 4,
+      borderColor: color.onMedia,
+      borderRadius: radius.round,
+    },
+    shutterDisc: {
+      flex: 1,
+      borderRadius: radius.round,
+      backgroundColor: color.onMedia,
+    },
+    action: { gap: 0, marginLeft: spacing.xs, paddingHorizontal: spacing.xs },
+  });
+}

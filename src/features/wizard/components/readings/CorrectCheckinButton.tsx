@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../../shared/components/Button';
+import { ConfirmSheet } from '../../../../shared/components/ConfirmSheet';
+import { useStackNavigation } from '../../../../shared/hooks/useStackNavigation';
+
+/** Leads to the check-in, where an addendum corrects a mistyped reading. */
+export function CorrectCheckinButton({
+  checkinReportId,
+}: {
+  checkinReportId: string;
+}) {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <>
+      <Button
+        compact
+        variant="secondary"
+        label={t('wizard.readings.correctCheckin')}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <ConfirmSheet
+        visible={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        title={t('wizard.readings.correctCheckin')}
+        message={t('wizard.readings.correctCheckinMessage')}
+        confirmLabel={t('wizard.readings.openCheckin')}
+        onConfirm={() =>
+          navigation.replace('Report', { reportId: checkinReportId })
+        }
+      />
+    </>
+  );
+}

@@ -38,7 +38,7 @@ describe('buildAnnotationPaths', () => {
   it('puts the arrowhead at the second point', () => {
     const { d } = buildPath('arrow', [0, 0.5], [0.5, 0.5]);
 
-    expect(d).toBe('M0 100 L200 100 M182.679 110 L200 100 L182.679 90');
+    expect(d).toBe('M0 100 L200 100 M182.7 110 L200 100 L182.7 90');
   });
 
   it('draws a dot for an arrow of zero length', () => {

@@ -26,12 +26,12 @@ const STROKE_WIDTH_FRACTION = 0.01;
 const ARROWHEAD_LENGTH_IN_STROKE_WIDTHS = 5;
 const ARROWHEAD_ANGLE_RADIANS = Math.PI / 6;
 
-/** Converts annotations to SVG paths for an upright image of `width` by `height`. */
+/** Converts annotations to SVG paths for an upright image of `width` by `height` pixels. */
 export function buildAnnotationPaths(
   annotations: Annotation[],
   { width, height }: { width: number; height: number },
 ): AnnotationPath[] {
-  const strokeWidth = roundCoordinate(
+  const strokeWidth = roundToTenth(
     Math.max(width, height) * STROKE_WIDTH_FRACTION,
   );
   return annotations.map(({ tool, color, points }) => ({
@@ -136,7 +136,7 @@ function buildPolyline(points: Point[]): string {
 }
 
 function formatPoint(point: Point): string {
-  return point.map(roundCoordinate).join(' ');
+  return point.map(roundToTenth).join(' ');
 }
 
 function measureDistance(first: Point, second: Point): number {
@@ -144,9 +144,9 @@ function measureDistance(first: Point, second: Point): number {
 }
 
 function normaliseCoordinate(value: number): number {
-  return roundCoordinate(Math.min(1, Math.max(0, value)));
+  return Math.round(Math.min(1, Math.max(0, value)) * 1000) / 1000;
 }
 
-function roundCoordinate(value: number): number {
-  return Math.round(value * 1000) / 1000;
+function roundToTenth(value: number): number {
+  return Math.round(value * 10) / 10;
 }

@@ -64,20 +64,20 @@ export function createPdfContext(
   return { language, utcOffsetMinutes, images, t: getTranslator(language) };
 }
 
-export function getImageUri(
+/**
+ * Returns the `src` of an image, or null for a lost file. It is a placeholder
+ * until `assemblePdf` ends, so that layout never copies megabytes of base64.
+ */
+export function getImageSource(
   { mediaId }: MediaReference,
   { images }: PdfContext,
 ): string | null {
-  const uri = images.get(mediaId);
-  if (uri === null || uri?.startsWith('data:')) {
-    return uri;
-  }
-  throw new Error(`images has no data: URI for mediaId ${mediaId}`);
+  return images.get(mediaId) === null ? null : `media:${mediaId}`;
 }
 
 export function assemblePdf(
   layout: PdfLayout,
-  { t, language }: PdfContext,
+  { t, language, images }: PdfContext,
 ): PdfDocument {
   const pages = layOutPages(layout);
   const pageCount = pages.length;
@@ -90,7 +90,7 @@ export function assemblePdf(
   );
   const head = markup`<meta charset="utf-8"><title>${layout.title}</title><style>${buildStyleSheet()}</style>`;
   const html = markup`<!DOCTYPE html><html lang="${language}"><head>${head}</head><body>${body}</body></html>`;
-  return { html: html.toString(), pageCount };
+  return { html: embedImages(html, images), pageCount };
 }
 
 /** Returns the number of the page on which `section` starts. */
@@ -98,6 +98,19 @@ export function findPageNumber(layout: PdfLayout, section: Section): number {
   return (
     layOutPages(layout).findIndex(page => page.sections.includes(section)) + 1
   );
+}
+
+/** Typed text cannot match a placeholder, because its quotes are escaped. */
+function embedImages(html: Html, images: PdfImages): string {
+  return html
+    .toString()
+    .replace(/src="media:([^"]*)"/g, (_match, mediaId: string) => {
+      const uri = images.get(mediaId);
+      if (!uri?.startsWith('data:') || uri.includes('"')) {
+        throw new Error(`images has no data: URI for mediaId ${mediaId}`);
+      }
+      return `src="${uri}"`;
+    });
 }
 
 function layOutPages(layout: PdfLayout): PageContent[] {

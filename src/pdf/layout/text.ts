@@ -18,8 +18,8 @@ export function buildText(
   styleName: TextStyleName,
   options: TextOptions = {},
 ): Block {
-  return widthPx =>
-    renderLines(breakLines(text, styleName, widthPx), styleName, options);
+  const getLines = memoiseLines(text, styleName);
+  return widthPx => renderLines(getLines(widthPx), styleName, options);
 }
 
 /** Text that may continue over pages, leaving no single line of a paragraph on one. */
@@ -28,8 +28,9 @@ export function buildParagraphs(
   styleName: TextStyleName,
   options: TextOptions = {},
 ): Flow {
+  const getLines = memoiseLines(text, styleName);
   return widthPx =>
-    breakLines(text, styleName, widthPx)
+    getLines(widthPx)
       .join('\n')
       .split('\n\n')
       .filter(paragraph => paragraph !== '')
@@ -41,6 +42,20 @@ export function buildParagraphs(
             : box;
         }),
       );
+}
+
+/** Pagination lays a section out at several photo scales, mostly with the same text widths. */
+function memoiseLines(
+  text: string,
+  styleName: TextStyleName,
+): (widthPx: number) => string[] {
+  const linesByWidthPx = new Map<number, string[]>();
+  return widthPx => {
+    const lines =
+      linesByWidthPx.get(widthPx) ?? breakLines(text, styleName, widthPx);
+    linesByWidthPx.set(widthPx, lines);
+    return lines;
+  };
 }
 
 /** The last group takes the remainder. */

@@ -6,7 +6,11 @@ import { addRule } from '../layout/table';
 import { buildText } from '../layout/text';
 import { measureTextWidthPx } from '../layout/textWidth';
 import { TONES } from '../layout/theme';
-import { getImageUri, type PdfContext, type PdfLayout } from '../pdfDocument';
+import {
+  getImageSource,
+  type PdfContext,
+  type PdfLayout,
+} from '../pdfDocument';
 
 interface HeaderContent {
   branding: Omit<Snapshot['branding'], 'termsText'>;
@@ -68,14 +72,14 @@ function buildLetterhead(
 ): Block {
   const { t } = context;
   const contactLine = joinLines(contactText, ' · ');
-  const logoUri = logo && getImageUri(logo, context);
+  const logoSource = logo && getImageSource(logo, context);
   const buildIssuer = (name: string, detail: string): Block =>
     stackBlocks([buildText(name, 'heading'), buildText(detail, 'detail')]);
 
-  if (logoUri) {
+  if (logoSource) {
     return addLogo(
       buildIssuer(companyName, contactLine),
-      markup`<img alt="" src="${logoUri}" style="max-width:${MAX_LOGO_WIDTH_PX}px;max-height:${LOGO_HEIGHT_PX}px">`,
+      markup`<img alt="" src="${logoSource}" style="max-width:${MAX_LOGO_WIDTH_PX}px;max-height:${LOGO_HEIGHT_PX}px">`,
     );
   }
   return companyName.trim() === ''

@@ -1,4 +1,7 @@
-import { buildAnnotationPaths } from '../../domain/annotationPaths';
+import {
+  ANNOTATION_COLOR_VALUES,
+  buildAnnotationPaths,
+} from '../../domain/annotationPaths';
 import type { Photo } from '../../domain/entities/photo';
 import { markup, type Html } from '../html';
 import {
@@ -8,15 +11,16 @@ import {
   type Block,
 } from '../layout/blocks';
 import { buildText } from '../layout/text';
-import { TONES } from '../layout/theme';
-import { getImageUri, type PdfContext } from '../pdfDocument';
+import { getImageSource, type PdfContext } from '../pdfDocument';
 
 /** Beyond these ratios the frame stops following the photo, so a caption always has room. */
 const MIN_FRAME_ASPECT_RATIO = 9 / 16;
 const MAX_FRAME_ASPECT_RATIO = 2.2;
 const FRAME_COLOR = 'rgba(16, 25, 46, 0.06)';
 const MISSING_PHOTO_PADDING_PX = 8;
-const HALO_WIDTH_FACTOR = 1.6;
+const DARK_HALO_COLOR = 'rgba(16, 25, 46, 0.55)';
+const LIGHT_HALO_COLOR = 'rgba(255, 255, 255, 0.85)';
+const HALO_WIDTH_PX = 2;
 
 export function getFrameAspectRatio({ width, height }: Photo): number {
   return Math.min(
@@ -31,14 +35,14 @@ export function buildPhoto(
   heightPx: number,
   context: PdfContext,
 ): Block {
-  const uri = getImageUri(photo, context);
+  const source = getImageSource(photo, context);
   const frame: Block = widthPx => {
     const content =
-      uri === null
+      source === null
         ? renderMissingPhoto(photo, widthPx, heightPx, context)
         : renderImage(
             photo,
-            uri,
+            source,
             Math.min(widthPx / photo.width, heightPx / photo.height),
           );
     return {
@@ -54,20 +58,36 @@ export function buildPhoto(
     : frame;
 }
 
-function renderImage(photo: Photo, uri: string, scale: number): Html {
-  const size = { width: photo.width * scale, height: photo.height * scale };
-  return markup`<div style="position:relative;width:${size.width}px;height:${size.height}px"><img class="overlay" alt="" src="${uri}">${renderAnnotations(photo)}</div>`;
+function renderImage(photo: Photo, source: string, scale: number): Html {
+  const size = {
+    width: Math.round(photo.width * scale),
+    height: Math.round(photo.height * scale),
+  };
+  return markup`<div style="position:relative;width:${size.width}px;height:${size.height}px"><img class="overlay" alt="" src="${source}">${renderAnnotations(photo, size)}</div>`;
 }
 
-/** A dark halo under each stroke keeps it visible in greyscale and on any paint colour. */
-function renderAnnotations(photo: Photo): Html {
-  const paths = buildAnnotationPaths(photo.annotations, photo).map(
-    ({ d, color, strokeWidth }) =>
-      markup`<path d="${d}" stroke="${TONES.ink.color}" stroke-opacity="0.55" stroke-width="${strokeWidth * HALO_WIDTH_FACTOR}"/><path d="${d}" stroke="${color}" stroke-width="${strokeWidth}"/>`,
+/**
+ * Draws each stroke twice from one definition: first as a contrasting halo, which
+ * keeps it visible in greyscale and on any paint, then in its own colour.
+ */
+function renderAnnotations(
+  photo: Photo,
+  size: { width: number; height: number },
+): Html {
+  const strokes = buildAnnotationPaths(photo.annotations, size).map(
+    ({ d, color, strokeWidth }, index) => {
+      const id = `${photo.id}-${index}`;
+      const haloColor =
+        color === ANNOTATION_COLOR_VALUES.red
+          ? LIGHT_HALO_COLOR
+          : DARK_HALO_COLOR;
+      const halo = markup`<g stroke="${haloColor}" stroke-width="${strokeWidth + HALO_WIDTH_PX}"><path id="${id}" d="${d}"/></g>`;
+      return markup`${halo}<use href="#${id}" stroke="${color}" stroke-width="${strokeWidth}"/>`;
+    },
   );
-  return paths.length === 0
+  return strokes.length === 0
     ? markup``
-    : markup`<svg class="overlay" viewBox="0 0 ${photo.width} ${photo.height}" fill="none" stroke-linecap="round" stroke-linejoin="round">${paths}</svg>`;
+    : markup`<svg class="overlay" viewBox="0 0 ${size.width} ${size.height}" fill="none" stroke-linecap="round" stroke-linejoin="round">${strokes}</svg>`;
 }
 
 function renderMissingPhoto(

@@ -7,7 +7,7 @@ import { markup } from '../html';
 import { buildCardRow, stackBlocks, type Block } from '../layout/blocks';
 import type { Section } from '../layout/sections';
 import { buildParagraphs, buildText } from '../layout/text';
-import { getImageUri, type PdfContext } from '../pdfDocument';
+import { getImageSource, type PdfContext } from '../pdfDocument';
 import { buildHeadings, buildTextSection } from './headings';
 
 export const SIGNATURE_AREA_HEIGHT_PX = 56;
@@ -62,12 +62,12 @@ export function buildRenterCommentSection(
 }
 
 function buildSignatureImage(signature: Signature, context: PdfContext): Block {
-  const uri = getImageUri(signature, context);
+  const source = getImageSource(signature, context);
   return widthPx => {
     const content =
-      uri === null
+      source === null
         ? buildText(context.t('pdf.signatureMissing'), 'strong')(widthPx).html
-        : markup`<img alt="" src="${uri}" style="max-width:${widthPx}px;max-height:${SIGNATURE_IMAGE_HEIGHT_PX}px">`;
+        : markup`<img alt="" src="${source}" style="max-width:${widthPx}px;max-height:${SIGNATURE_IMAGE_HEIGHT_PX}px">`;
     return {
       html: markup`<div class="inline" style="height:${SIGNATURE_AREA_HEIGHT_PX}px">${content}</div>`,
       heightPx: SIGNATURE_AREA_HEIGHT_PX,

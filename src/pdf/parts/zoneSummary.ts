@@ -12,7 +12,7 @@ import { buildRow, stackBlocks, type Block } from '../layout/blocks';
 import type { Section } from '../layout/sections';
 import { addRule } from '../layout/table';
 import { buildText } from '../layout/text';
-import { OUTLINE_COLOR, TONES } from '../layout/theme';
+import { CONTENT_WIDTH_PX, OUTLINE_COLOR, TONES } from '../layout/theme';
 import type { PdfContext } from '../pdfDocument';
 import { buildHeadings } from './headings';
 import {
@@ -28,7 +28,8 @@ export interface ZoneSummary {
   photoCount: number;
 }
 
-const MAX_ROW_COUNT_BESIDE_MAP = 12;
+const MAX_SHORT_LIST_LENGTH = 12;
+const MAX_MAP_ROW_HEIGHT_PX = 380;
 const ROW_PADDING_PX = 4;
 const STATUS_WIDTH_PX = 150;
 const PHOTO_COUNT_WIDTH_PX = 68;
@@ -42,26 +43,30 @@ export function buildZoneSummarySection(
   zones: ZoneSummary[],
   context: PdfContext,
 ): Section {
-  const orderedZones =
-    zones.length > MAX_ROW_COUNT_BESIDE_MAP ? sortBySeverity(zones) : zones;
-  const rows = orderedZones.map(zone => buildZoneRow(zone, context));
-  const rowCountBesideMap =
-    zones.length > MAX_ROW_COUNT_BESIDE_MAP
-      ? ZONE_REGIONS.length
-      : zones.length;
-  const mapRow = buildRow(
-    [
-      { block: buildZoneMap(zones), widthPx: MAP_WIDTH_PX },
-      { block: stackBlocks(rows.slice(0, rowCountBesideMap)) },
-    ],
-    { align: 'center' },
+  const isLongList = zones.length > MAX_SHORT_LIST_LENGTH;
+  const rows = (isLongList ? sortBySeverity(zones) : zones).map(zone =>
+    buildZoneRow(zone, context),
   );
+  const buildMapRow = (rowCount: number): Block =>
+    buildRow(
+      [
+        { block: buildZoneMap(zones), widthPx: MAP_WIDTH_PX },
+        { block: stackBlocks(rows.slice(0, rowCount)) },
+      ],
+      { align: 'center' },
+    );
+  let sideRowCount = isLongList ? ZONE_REGIONS.length : zones.length;
+  while (
+    buildMapRow(sideRowCount)(CONTENT_WIDTH_PX).heightPx > MAX_MAP_ROW_HEIGHT_PX
+  ) {
+    sideRowCount--;
+  }
   const { continuedHeading } = buildHeadings(context.t('pdf.zones'), context, {
     styleName: 'label',
   });
   return {
     continuedHeading,
-    content: [mapRow, ...rows.slice(rowCountBesideMap)],
+    content: [buildMapRow(sideRowCount), ...rows.slice(sideRowCount)],
   };
 }
 

@@ -97,8 +97,7 @@ async function countPrintedPages(page: Page): Promise<number> {
   return (await getDocument({ data }).promise).numPages;
 }
 
-test.use({ viewport: { width: 794, height: 1123 }, isMobile: false });
-test.describe.configure({ timeout: 180_000 });
+test.use({ viewport: { width: 794, height: 1123 } });
 
 for (const [caseName, pattern, language] of TEXT_CASES) {
   test(`no PDF page overflows with ${caseName}`, async ({ page }) => {

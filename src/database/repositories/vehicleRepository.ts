@@ -16,7 +16,8 @@ import { equipmentItems, vehicles, zones } from '../recordTables';
 import { containsTerm, vehicleCover } from './sqlFragments';
 
 export interface VehicleFilter {
-  isArchived: boolean;
+  /** Without it, archived vehicles are listed after the others. */
+  isArchived?: boolean;
   searchTerm: string;
 }
 
@@ -47,12 +48,14 @@ export function listVehicleSummaries(
     .from(vehicles)
     .where(
       and(
-        eq(vehicles.archived, isArchived),
+        isArchived === undefined
+          ? undefined
+          : eq(vehicles.archived, isArchived),
         containsTerm(vehicles.searchText, searchTerm),
         isVisible,
       ),
     )
-    .orderBy(vehicles.searchName, vehicles.id)
+    .orderBy(vehicles.archived, vehicles.searchName, vehicles.id)
     .limit(limit)
     .offset(offset);
 }

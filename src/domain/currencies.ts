@@ -1,0 +1,20 @@
+/** The ISO 4217 codes offered, most used first. */
+export const CURRENCIES = [
+  'EUR',
+  'GBP',
+  'CHF',
+  'USD',
+  'AUD',
+  'CAD',
+  'CZK',
+  'DKK',
+  'HUF',
+  'ISK',
+  'MAD',
+  'NOK',
+  'NZD',
+  'PLN',
+  'RON',
+  'SEK',
+  'ZAR',
+] as const;

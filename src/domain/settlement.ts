@@ -1,4 +1,8 @@
-import type { CheckinBaseline, DraftContent } from './entities/report';
+import type {
+  CheckinBaseline,
+  DraftContent,
+  Inspection,
+} from './entities/report';
 import {
   PROPOSED_CHARGE_KINDS,
   type Charge,
@@ -61,10 +65,7 @@ export function listDraftCharges(
   checkin: CheckinBaseline,
   snapshot: Snapshot,
 ): Charge[] {
-  const proposals: Record<ProposedChargeKind, Charge | null> = {
-    distance: proposeDistanceCharge(draft, checkin, snapshot),
-    fuel: proposeFuelCharge(draft, checkin, snapshot),
-  };
+  const proposals = proposeCharges(draft, checkin, snapshot);
   const readingCharges = PROPOSED_CHARGE_KINDS.filter(
     kind => !draft.waivedChargeKinds.includes(kind),
   ).flatMap(
@@ -79,25 +80,37 @@ export function listDraftCharges(
   return [...readingCharges, ...otherCharges];
 }
 
+/** The lines that follow from the readings and the agreed rates. */
+export function proposeCharges(
+  checkout: Inspection,
+  checkin: CheckinBaseline,
+  snapshot: Snapshot,
+): Record<ProposedChargeKind, Charge | null> {
+  return {
+    distance: proposeDistanceCharge(checkout, checkin, snapshot),
+    fuel: proposeFuelCharge(checkout, checkin, snapshot),
+  };
+}
+
 function proposeDistanceCharge(
-  draft: DraftContent,
+  checkout: Inspection,
   checkin: CheckinBaseline,
   { rental }: Snapshot,
 ): Charge | null {
   const includedKm = computeIncludedKm(rental);
-  if (draft.odometerKm === null || includedKm === null) {
+  if (checkout.odometerKm === null || includedKm === null) {
     return null;
   }
-  const extraKm = draft.odometerKm - checkin.odometerKm - includedKm;
+  const extraKm = checkout.odometerKm - checkin.odometerKm - includedKm;
   return buildUnitCharge('distance', extraKm, rental.rates.extraKmPriceCents);
 }
 
 function proposeFuelCharge(
-  draft: DraftContent,
+  checkout: Inspection,
   checkin: CheckinBaseline,
   { rental, vehicle }: Snapshot,
 ): Charge | null {
-  const usedEighths = Math.max(0, checkin.fuelEighths - draft.fuelEighths);
+  const usedEighths = Math.max(0, checkin.fuelEighths - checkout.fuelEighths);
   const litres = convertEighthsToLitres(usedEighths, vehicle) ?? 0;
   return buildUnitCharge('fuel', litres, rental.rates.fuelLitrePriceCents);
 }

@@ -2,6 +2,7 @@ import { LANGUAGES, type Language } from '../domain/entities/fields';
 import type { Charge } from '../domain/entities/reportEntries';
 import { ZONE_REGIONS, type FuelType } from '../domain/entities/vehicle';
 import { DomainError, StorageFullError } from '../domain/errors';
+import { joinParts } from '../domain/text';
 import { getTranslator } from './index';
 import {
   formatByteCount,
@@ -27,20 +28,31 @@ export function getFuelLabel(fuelType: FuelType, language: Language): string {
 
 /** `Fuel · 30 L × €1.90`, or `Damage · Rear door`. */
 export function describeCharge(
+  charge: Charge,
+  currency: string,
+  language: Language,
+): string {
+  return joinParts([
+    getTranslator(language)(`domain.chargeKind.${charge.kind}`),
+    describeChargeDetail(charge, currency, language),
+  ]);
+}
+
+/** `30 L × €1.90`, or `Rear door`. */
+export function describeChargeDetail(
   { kind, description, quantity, unitPriceCents }: Charge,
   currency: string,
   language: Language,
 ): string {
-  const parts = [
-    getTranslator(language)(`domain.chargeKind.${kind}`),
-    description,
-  ];
-  if (quantity !== null && unitPriceCents !== null) {
-    const formatQuantity = kind === 'fuel' ? formatLitres : formatKilometres;
-    const unitPrice = formatMoney(unitPriceCents, currency, language);
-    parts.push(`${formatQuantity(quantity, language)} × ${unitPrice}`);
+  if (quantity === null || unitPriceCents === null) {
+    return description;
   }
-  return parts.filter(part => part !== '').join(' · ');
+  const formatQuantity = kind === 'fuel' ? formatLitres : formatKilometres;
+  const unitPrice = formatMoney(unitPriceCents, currency, language);
+  return joinParts([
+    description,
+    `${formatQuantity(quantity, language)} × ${unitPrice}`,
+  ]);
 }
 
 /** Returns the message that users see for any thrown value. */

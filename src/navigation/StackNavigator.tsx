@@ -6,6 +6,7 @@ import {
 import { AnnotationScreen } from '../features/photos/screens/AnnotationScreen';
 import { BrandingScreen } from '../features/branding/screens/BrandingScreen';
 import { CaptureScreen } from '../features/wizard/screens/CaptureScreen';
+import { ChargeFormScreen } from '../features/settlement/screens/ChargeFormScreen';
 import { ComparisonScreen } from '../features/reports/screens/ComparisonScreen';
 import { PdfScreen } from '../features/reports/screens/PdfScreen';
 import { PhotoViewerScreen } from '../features/photos/screens/PhotoViewerScreen';
@@ -17,6 +18,7 @@ import { ReportScreen } from '../features/reports/screens/ReportScreen';
 import { ScanScreen } from '../features/scan/screens/ScanScreen';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
 import { SettlementScreen } from '../features/settlement/screens/SettlementScreen';
+import { SigningReportScreen } from '../features/signing/screens/SigningReportScreen';
 import { SigningScreen } from '../features/signing/screens/SigningScreen';
 import { SyncLogScreen } from '../features/sync/screens/SyncLogScreen';
 import { VehicleFormScreen } from '../features/fleet/screens/VehicleFormScreen';
@@ -74,7 +76,17 @@ export function StackNavigator() {
         component={SettlementScreen}
         options={MODAL}
       />
+      <Stack.Screen
+        name="ChargeForm"
+        component={ChargeFormScreen}
+        options={MODAL}
+      />
       <Stack.Screen name="Signing" component={SigningScreen} options={MODAL} />
+      <Stack.Screen
+        name="SigningReport"
+        component={SigningReportScreen}
+        options={MODAL}
+      />
 
       <Stack.Screen name="Report" component={ReportScreen} />
       <Stack.Screen name="Comparison" component={ComparisonScreen} />

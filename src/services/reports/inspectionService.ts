@@ -117,7 +117,7 @@ export function createInspectionService(context: ServiceContext) {
       unitPriceCents: null,
     };
 
-    return editDraft(reportId, ({ charges }) => {
+    return editDraft(reportId, ({ charges, waivedChargeKinds }) => {
       if (charges.some(line => line.id === id)) {
         return { charges: updateById(charges, id, () => charge) };
       }
@@ -126,7 +126,10 @@ export function createInspectionService(context: ServiceContext) {
         'chargeLimitReached',
         `draft ${reportId} already has ${charges.length} charges`,
       );
-      return { charges: [...charges, charge] };
+      return {
+        charges: [...charges, charge],
+        waivedChargeKinds: waivedChargeKinds.filter(kind => kind !== id),
+      };
     });
   }
 

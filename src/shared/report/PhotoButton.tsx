@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Photo } from '../../domain/entities/photo';
 import { AppText } from '../components/AppText';
 import { Touchable } from '../components/Touchable';
+import { useLanguage } from '../hooks/useLanguage';
 import { useStackNavigation } from '../hooks/useStackNavigation';
 import { PhotoThumbnail } from '../media/PhotoThumbnail';
 import type { Theme } from '../theme/theme';
@@ -32,6 +33,7 @@ export function PhotoButton({
   hiddenCount,
 }: PhotoButtonProps) {
   const { t } = useTranslation();
+  const language = useLanguage();
   const navigation = useStackNavigation();
   const styles = useThemedStyles(createStyles);
   const { title, plate, photos } = collection;
@@ -45,7 +47,11 @@ export function PhotoButton({
         photoCount: photos.length,
       })}
       onPress={() =>
-        navigation.navigate('PhotoViewer', { ...collection, photoId: photo.id })
+        navigation.navigate('PhotoViewer', {
+          ...collection,
+          photoId: photo.id,
+          language,
+        })
       }
       style={styles.button}
     >

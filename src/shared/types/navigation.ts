@@ -5,6 +5,7 @@ import type { Language } from '../../domain/entities/fields';
 import type { Photo } from '../../domain/entities/photo';
 import type { PhotoTarget } from '../../services/media/captureService';
 import type { PdfSource } from '../../services/pdf/pdfFileService';
+import type { ChargeInput } from '../../services/reports/inspectionService';
 import type { PhotoOwner } from '../../services/reports/photoService';
 
 export type TabRoutes = {
@@ -45,7 +46,11 @@ export type StackRoutes = {
     language?: Language;
   };
   Settlement: { reportId: string };
+  /** `charge` prefills the form. With the `id` of an existing line, it edits that line. */
+  ChargeForm: { reportId: string; charge: ChargeInput };
   Signing: { reportId: string };
+  /** The whole report and its terms, in the signer's language. */
+  SigningReport: { reportId: string; language: Language };
 
   Report: { reportId: string };
   /** `reportId` is the check-out's. */

@@ -1,0 +1,71 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+
+import type { ReportDocument } from '../../../domain/entities/report';
+import type { DeclarationValues } from '../../../domain/forms/signingForms';
+import type { SignatureInput } from '../../../services/media/captureService';
+import type { DeclarationInput } from '../../../services/reports/signingService';
+import { useServices } from '../../../shared/contexts';
+import { useStackNavigation } from '../../../shared/hooks/useStackNavigation';
+
+type SigningStep =
+  | { signer: 'owner' | 'renter' }
+  | { signer: 'witness'; declaration: DeclarationValues };
+
+type SheetName = 'handBack' | 'declaration';
+
+export function useSigningFlow({ reportId, ownerSignature }: ReportDocument) {
+  const { signing } = useServices();
+  const navigation = useStackNavigation();
+  const [step, setStep] = useState<SigningStep>({
+    signer: ownerSignature ? 'renter' : 'owner',
+  });
+  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
+  const isLeavingAllowed = useRef(false);
+
+  // The screens underneath list other renters, so Back stops here once the phone has changed hands.
+  usePreventRemove(step.signer !== 'owner', ({ data }) => {
+    if (isLeavingAllowed.current) {
+      navigation.dispatch(data.action);
+    } else if (step.signer === 'witness') {
+      setStep({ signer: 'renter' });
+    } else {
+      setOpenSheet('handBack');
+    }
+  });
+
+  function showPdf() {
+    isLeavingAllowed.current = true;
+    navigation.reset({
+      index: 1,
+      routes: [
+        { name: 'Tabs' },
+        { name: 'Pdf', params: { source: { kind: 'report', id: reportId } } },
+      ],
+    });
+  }
+
+  return {
+    step,
+    openSheet,
+    closeSheet: () => setOpenSheet(null),
+    editDeclaration: () => setOpenSheet('declaration'),
+    showOwnerStep: () => setStep({ signer: 'owner' }),
+    showWitnessStep(declaration: DeclarationValues) {
+      setOpenSheet(null);
+      setStep({ signer: 'witness', declaration });
+    },
+    leaveSigning() {
+      isLeavingAllowed.current = true;
+      navigation.goBack();
+    },
+    async signAsOwner(input: SignatureInput) {
+      await signing.signAsOwner(reportId, input);
+      setStep({ signer: 'renter' });
+    },
+    signAsRenter: (imageBase64: string | null) =>
+      signing.signAsRenter(reportId, imageBase64).then(showPdf),
+    signAsWitness: (input: DeclarationInput) =>
+      signing.signDeclaration(reportId, input).then(showPdf),
+  };
+}

@@ -7,7 +7,7 @@ import getPort from 'get-port';
 import { receiveCode } from '../inbox';
 import { startBackend, type Backend } from './backend';
 import { startWithCleanup, type CleanupStack } from './cleanupStack';
-import { DATABASE_URL, LOOPBACK_HOST } from './environment';
+import { LOOPBACK_HOST } from './environment';
 import { buildDatabaseUrl, dropDatabase, prepareDatabase } from './postgres';
 
 interface DisposableOptions {

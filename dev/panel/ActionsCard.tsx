@@ -1,6 +1,7 @@
 import type { ChangeEvent } from 'react';
 
 import type { PhoneControls } from '../phoneControls';
+import { DemoButton } from './DemoButton';
 import { RowContent } from './RowContent';
 
 export function ActionsCard({ controls }: { controls: PhoneControls }) {
@@ -13,6 +14,7 @@ export function ActionsCard({ controls }: { controls: PhoneControls }) {
   return (
     <section className="card">
       <h2>Actions</h2>
+      <DemoButton controls={controls} />
       <label className="row">
         <RowContent
           icon="qrcode-scan"

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { accountSchema } from '../domain/entities/account';
 import type { Language } from '../domain/entities/fields';
-import { createHttpClient, type HttpAdapters } from './httpClient';
+import { createHttpClient, parseBody, type HttpAdapters } from './httpClient';
 
 export const credentialsSchema = z.object({
   token: z.string(),
@@ -38,7 +38,7 @@ export function createAuthApi(adapters: HttpAdapters) {
     const { data } = await sendRequest((client, signal) =>
       client.POST('/auth/verify', { body, signal }),
     );
-    return credentialsSchema.parse(data);
+    return parseBody(credentialsSchema, data);
   }
 
   return { requestCode, verifyCode };

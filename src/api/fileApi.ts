@@ -6,7 +6,12 @@ import { MINUTE_MS } from '../domain/time';
 import type { TransferResponse } from '../interfaces/HttpTransport';
 import { HttpError, TransportError } from './apiError';
 import type { Authoriser } from './authoriser';
-import { parseJson, type HttpAdapters, type HttpClient } from './httpClient';
+import {
+  parseBody,
+  parseJson,
+  type HttpAdapters,
+  type HttpClient,
+} from './httpClient';
 import type { components } from './schema.generated';
 
 const SHA256_HEADER = 'x-content-sha256';
@@ -44,11 +49,7 @@ export function createFileApi(
         TRANSFER_IDLE_TIMEOUT_MS,
       ),
     );
-    const { data } = uploadResponseSchema.safeParse(parseJson(body));
-    if (!data) {
-      throw new TransportError('unreachable', 'response has no remoteKey');
-    }
-    return data.remoteKey;
+    return parseBody(uploadResponseSchema, parseJson(body)).remoteKey;
   }
 
   /** Resolves to true only when the server holds an intact file with this hash. */

@@ -1,4 +1,5 @@
 import createClient, { type Client } from 'openapi-fetch';
+import type { z } from 'zod';
 
 import type { Adapters } from '../interfaces/Adapters';
 import type { TransferResponse } from '../interfaces/HttpTransport';
@@ -10,7 +11,7 @@ import {
 } from './apiError';
 import type { paths } from './schema.generated';
 
-export const REQUEST_TIMEOUT_MS = 30_000;
+const REQUEST_TIMEOUT_MS = 30_000;
 
 export type HttpAdapters = Pick<
   Adapters,
@@ -18,7 +19,7 @@ export type HttpAdapters = Pick<
 >;
 
 interface RequestControl {
-  signal: AbortSignal;
+  signal: AbortController['signal'];
   restartTimeout(): void;
 }
 
@@ -36,6 +37,15 @@ export function parseJson(text: string): unknown {
   } catch {
     return null;
   }
+}
+
+/** A successful status with another body comes from something in between, such as a captive portal. */
+export function parseBody<Body>(schema: z.ZodType<Body>, body: unknown): Body {
+  const result = schema.safeParse(body);
+  if (!result.success) {
+    throw new TransportError('unreachable', result.error.message);
+  }
+  return result.data;
 }
 
 /** Gives each request a timeout, and turns each failure into `TransportError` or `HttpError`. */
@@ -87,7 +97,7 @@ export function createHttpClient({
   async function sendRequest<Data>(
     send: (
       client: Client<paths>,
-      signal: AbortSignal,
+      signal: RequestControl['signal'],
     ) => Promise<JsonResult<Data>>,
     timeoutMs = REQUEST_TIMEOUT_MS,
   ): Promise<{ data: Data; response: Response }> {

@@ -1,9 +1,11 @@
+import { z } from 'zod';
+
 import type { SyncOp } from '../domain/entities/media';
 import type { Entity, SyncedRecord } from '../domain/entities/records';
 import type { Unsubscribe } from '../interfaces/Clock';
 import type { SocketRequest } from '../interfaces/HttpTransport';
 import type { Authoriser } from './authoriser';
-import type { HttpAdapters, HttpClient } from './httpClient';
+import { parseBody, type HttpAdapters, type HttpClient } from './httpClient';
 import type { components } from './schema.generated';
 
 type Schemas = components['schemas'];
@@ -25,6 +27,39 @@ export interface PullPage extends Omit<Schemas['PullResponse'], 'changes'> {
   changes: Change[];
 }
 
+const pushResultSchema: z.ZodType<PushResult> = z.discriminatedUnion('status', [
+  z.object({
+    id: z.string(),
+    status: z.literal('accepted'),
+    record: z.unknown(),
+    receivedAt: z.string().nullable(),
+  }),
+  z.object({
+    id: z.string(),
+    status: z.literal('rejected'),
+    // Open-ended, as `entity` is below: a later server may add values.
+    reason: z.custom<Schemas['RejectionReason']>(),
+    detail: z.string(),
+  }),
+]);
+
+const pushResponseSchema = z.object({ results: z.array(pushResultSchema) });
+
+const pullPageSchema: z.ZodType<PullPage> = z.object({
+  changes: z.array(
+    z.object({
+      entity: z.custom<Entity>(),
+      record: z.unknown(),
+      receivedAt: z.string().nullable(),
+    }),
+  ),
+  nextCursor: z.string(),
+  hasMore: z.boolean(),
+  totalCount: z.int().nullable(),
+  epoch: z.string(),
+  serverTime: z.string(),
+});
+
 export function createSyncApi(
   { configuration, httpTransport }: HttpAdapters,
   { sendRequest }: HttpClient,
@@ -41,7 +76,7 @@ export function createSyncApi(
         timeoutMs,
       ),
     );
-    return data.results;
+    return parseBody(pushResponseSchema, data).results;
   }
 
   async function pullPage(
@@ -56,7 +91,7 @@ export function createSyncApi(
         timeoutMs,
       ),
     );
-    return data;
+    return parseBody(pullPageSchema, data);
   }
 
   function openHintSocket(

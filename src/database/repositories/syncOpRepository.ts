@@ -192,15 +192,15 @@ export async function countSyncOps(
   return counts;
 }
 
-/** Finds the earliest retry that is scheduled after `now`. */
+/** Finds the earliest retry that is scheduled after `timestamp`. */
 export async function findNextAttemptAt(
   executor: Executor,
-  now: string,
+  timestamp: string,
 ): Promise<string | null> {
   const [row] = await executor
     .select({ nextAttemptAt: min(syncOps.nextAttemptAt) })
     .from(syncOps)
-    .where(gt(syncOps.nextAttemptAt, now));
+    .where(gt(syncOps.nextAttemptAt, timestamp));
   return row?.nextAttemptAt ?? null;
 }
 

@@ -42,12 +42,13 @@ export function createSyncScheduler(
     if (!canSendRequests(context) || isHonouringRetryAfter) {
       return;
     }
+    const startedAt = getDeviceTimestamp(context);
     loopTimer.cancel();
     status.setState({ isRunning: true });
     try {
       await restartOpsIfRequested();
       await runSyncLoop(context, { failureCount, onRecordsChanged });
-      await completeLoop();
+      await completeLoop(startedAt);
     } catch (error) {
       failLoop(error);
     } finally {
@@ -64,17 +65,19 @@ export function createSyncScheduler(
     }
   }
 
-  async function completeLoop(): Promise<void> {
-    const now = getDeviceTimestamp(context);
+  async function completeLoop(startedAt: string): Promise<void> {
     const nextAttemptAt = await database.runQuery(executor =>
-      findNextAttemptAt(executor, now),
+      findNextAttemptAt(executor, startedAt),
     );
     const retryDelayMs = nextAttemptAt
-      ? Date.parse(nextAttemptAt) - clock.getTimeMs()
+      ? Math.max(0, Date.parse(nextAttemptAt) - clock.getTimeMs())
       : Infinity;
 
     failureCount = 0;
-    status.setState({ loopFailure: null, lastSyncedAt: now });
+    status.setState({
+      loopFailure: null,
+      lastSyncedAt: getDeviceTimestamp(context),
+    });
     loopTimer.restart(Math.min(retryDelayMs, SYNC_INTERVAL_MS));
     onLoopCompleted();
   }

@@ -1,14 +1,10 @@
 import { createPhonePair, syncPhones } from '../../../test/createTestPhone';
-import {
-  createActiveRental,
-  createFinalisedReport,
-  readInspection,
-  readReport,
-} from '../../../test/handoverSteps';
+import { completeReport } from '../../../test/scenarios';
+import { addCheckin, getReportRecord } from '../../../test/syncScenarios';
 
 async function checkInOnPhoneA() {
   const pair = await createPhonePair();
-  const rental = await createActiveRental(pair.phoneA);
+  const rental = await addCheckin(pair.phoneA);
   await pair.phoneA.syncNow();
   return { ...pair, ...rental };
 }
@@ -18,10 +14,9 @@ it('builds the differential PDF offline on a phone that has synced the check-in'
   await phoneB.syncNow();
   await phoneB.setConnected(false);
 
-  const id = await createFinalisedReport(phoneB, rentalId, 'checkout');
-  await phoneB.services.pdfs.buildPdf({ kind: 'differential', id });
+  const id = await completeReport(phoneB, rentalId, 'checkout');
 
-  expect(await readReport(phoneB, id)).toMatchObject({
+  expect(await getReportRecord(phoneB, id)).toMatchObject({
     diffPdfMediaId: expect.any(String),
   });
 });
@@ -31,7 +26,7 @@ describe('when the check-in photos have not reached the second phone', () => {
     const { server, phoneB, rentalId } = await checkInOnPhoneA();
     const endFault = server.dropRequests({ route: 'GET /media' });
     await phoneB.syncNow();
-    const id = await createFinalisedReport(phoneB, rentalId, 'checkout');
+    const id = await completeReport(phoneB, rentalId, 'checkout');
     await phoneB.syncNow();
     return { phoneB, id, endFault };
   }
@@ -39,7 +34,7 @@ describe('when the check-in photos have not reached the second phone', () => {
   it('finalises the check-out', async () => {
     const { phoneB, id } = await checkOutWithoutCheckinPhotos();
 
-    expect(await readReport(phoneB, id)).toMatchObject({
+    expect(await getReportRecord(phoneB, id)).toMatchObject({
       status: 'finalised',
       diffPdfMediaId: null,
     });
@@ -51,32 +46,32 @@ describe('when the check-in photos have not reached the second phone', () => {
     endFault();
     await phoneB.syncNow();
 
-    expect(await readReport(phoneB, id)).toMatchObject({
+    expect(await getReportRecord(phoneB, id)).toMatchObject({
       diffPdfMediaId: expect.any(String),
     });
   });
 });
 
 it('shows on both phones when the server received the report', async () => {
-  const { phoneA, phoneB, checkinId } = await checkInOnPhoneA();
+  const { phoneA, phoneB, reportId } = await checkInOnPhoneA();
 
-  await syncPhones(phoneB);
+  await phoneB.syncNow();
 
   for (const { services } of [phoneA, phoneB]) {
-    const { receivedAt } = await services.reports.getReport(checkinId);
+    const { receivedAt } = await services.reports.getReport(reportId);
     expect(receivedAt).toBe('2027-06-05T08:00:00.000Z');
   }
 });
 
 it('refuses a downloaded photo whose hash differs from the signed one', async () => {
-  const { server, phoneA, phoneB, checkinId } = await checkInOnPhoneA();
-  const [photo, otherPhoto] = (await readInspection(phoneA, checkinId)).photos;
+  const { server, phoneB, photo } = await checkInOnPhoneA();
   const { media } = server.getAccount();
-  media.set(photo!.mediaId, media.get(otherPhoto!.mediaId)!);
+  const otherFile = [...media.values()].at(-1)!;
+  media.set(photo.mediaId, otherFile);
 
-  await expect(phoneB.services.media.loadContent(photo!)).rejects.toMatchObject(
-    { code: 'mediaUnavailable' },
-  );
+  await expect(phoneB.services.media.loadContent(photo)).rejects.toMatchObject({
+    code: 'mediaUnavailable',
+  });
 });
 
 it.each([
@@ -84,11 +79,25 @@ it.each([
   ['unreachable', { status: 404 }],
   ['unreachable', { status: 503 }],
 ] as const)('reports a photo as %s after %j', async (reason, refusal) => {
-  const { server, phoneA, phoneB, checkinId } = await checkInOnPhoneA();
-  const [photo] = (await readInspection(phoneA, checkinId)).photos;
+  const { server, phoneB, photo } = await checkInOnPhoneA();
   server.refuseRequests(refusal);
 
-  await expect(phoneB.services.media.loadContent(photo!)).rejects.toMatchObject(
-    { reason },
-  );
+  await expect(phoneB.services.media.loadContent(photo)).rejects.toMatchObject({
+    reason,
+  });
+});
+
+it('shows one cover on both phones for two reports signed at the same time', async () => {
+  const { phoneA, phoneB, rentalId, vehicleId } = await checkInOnPhoneA();
+  await phoneB.syncNow();
+  phoneB.adapters.clock.timeMs = phoneA.adapters.clock.timeMs;
+  await completeReport(phoneA, rentalId, 'checkout');
+  await completeReport(phoneB, rentalId, 'checkout');
+
+  await syncPhones(phoneA, phoneB);
+
+  const { cover } = await phoneA.services.fleet.getVehicle(vehicleId);
+  expect(await phoneB.services.fleet.getVehicle(vehicleId)).toMatchObject({
+    cover,
+  });
 });

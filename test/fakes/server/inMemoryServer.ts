@@ -17,7 +17,7 @@ interface OpenSocket extends SocketRequest {
   hintedAtMs: number | null;
 }
 
-/** The API in memory. `test/contracts/apiContract.ts` keeps it equal to the real server. */
+/** The API in memory. The suites in `test/contracts/` keep it equal to the real server. */
 export class InMemoryServer extends FaultInjector {
   clock = new FakeClock();
   /** The route of each request so far, including those that a fault stopped. */

@@ -2,7 +2,7 @@ import type { HttpTransport } from '../../../src/interfaces/HttpTransport';
 import type { FakeFileStore } from '../fakeFileStore';
 import type { FakeNetworkMonitor } from '../fakeSystem';
 import type { InMemoryServer } from './inMemoryServer';
-import type { ServerResponse } from './messages';
+import { toLowerCaseHeaders, type ServerResponse } from './messages';
 
 interface TransportRequest {
   method: string;
@@ -69,12 +69,4 @@ export function createInMemoryTransport(
 
     openSocket: request => server.openSocket(request),
   };
-}
-
-function toLowerCaseHeaders(headers: TransportRequest['headers']) {
-  const lowerCaseHeaders: Record<string, string> = {};
-  new Headers(headers).forEach((value: string, name: string) => {
-    lowerCaseHeaders[name] = value;
-  });
-  return lowerCaseHeaders;
 }

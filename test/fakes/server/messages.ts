@@ -47,3 +47,11 @@ export function readJsonBody(request: ServerRequest) {
 export function formatRoute({ method, url }: ServerRequest) {
   return `${method} ${url.pathname}`;
 }
+
+export function toLowerCaseHeaders(headers: Record<string, string> | Headers) {
+  const lowerCaseHeaders: Record<string, string> = {};
+  new Headers(headers).forEach((value: string, name: string) => {
+    lowerCaseHeaders[name] = value;
+  });
+  return lowerCaseHeaders;
+}

@@ -31,7 +31,20 @@ export function buildCheckinBaseline(
   };
 }
 
-function findLatestCorrection(addenda: Addendum[]): Addendum | undefined {
+/** Finds the latest correction among `addenda`, unless the check-out's `baseline` already includes it. */
+export function findUncitedCorrection(
+  baseline: CheckinBaseline | null,
+  addenda: Addendum[],
+): Addendum | undefined {
+  const correction = findLatestCorrection(addenda);
+  return correction?.id === baseline?.odometerCorrection?.addendumId
+    ? undefined
+    : correction;
+}
+
+export function findLatestCorrection(
+  addenda: Addendum[],
+): Addendum | undefined {
   return addenda
     .filter(addendum => addendum.signedContent.odometerCorrection)
     .at(-1);

@@ -1,5 +1,7 @@
+import type { AddendumContent } from '../domain/entities/addendum';
 import type { Inspection } from '../domain/entities/report';
 import type { Snapshot } from '../domain/entities/snapshot';
+import { formatReference } from '../domain/fingerprint';
 import { joinLines, joinParts } from '../domain/text';
 import { formatCalendarDate, formatTimestamp } from './dateFormat';
 import { formatLitres } from './numberFormat';
@@ -66,4 +68,15 @@ export function listRenterDetails(
         date: formatCalendarDate(licenceExpiry, 'shortDate', language),
       }),
   ];
+}
+
+/** Names the `report` that an addendum belongs to. */
+export function describeAddendumSubject(
+  report: AddendumContent['report'],
+  context: TextContext,
+): string {
+  return context.t(`pdf.addendum.subject.${report.type}`, {
+    reference: formatReference(report.id),
+    time: formatTimestamp(report.signedAt, 'dateTime', context),
+  });
 }

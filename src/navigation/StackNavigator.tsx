@@ -3,6 +3,9 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 
+import { AddendumFormScreen } from '../features/addenda/screens/AddendumFormScreen';
+import { AddendumScreen } from '../features/addenda/screens/AddendumScreen';
+import { AddendumSigningScreen } from '../features/addenda/screens/AddendumSigningScreen';
 import { AnnotationScreen } from '../features/photos/screens/AnnotationScreen';
 import { BrandingScreen } from '../features/branding/screens/BrandingScreen';
 import { CaptureScreen } from '../features/wizard/screens/CaptureScreen';
@@ -91,6 +94,17 @@ export function StackNavigator() {
       <Stack.Screen name="Report" component={ReportScreen} />
       <Stack.Screen name="Comparison" component={ComparisonScreen} />
       <Stack.Screen name="Pdf" component={PdfScreen} options={MODAL} />
+      <Stack.Screen name="Addendum" component={AddendumScreen} />
+      <Stack.Screen
+        name="AddendumForm"
+        component={AddendumFormScreen}
+        options={MODAL}
+      />
+      <Stack.Screen
+        name="AddendumSigning"
+        component={AddendumSigningScreen}
+        options={MODAL}
+      />
 
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen

@@ -1,7 +1,7 @@
 import type { Addendum, AddendumContent } from '../domain/entities/addendum';
-import { formatReference } from '../domain/fingerprint';
 import { formatTimestamp } from '../i18n/dateFormat';
 import { translateZoneName } from '../i18n/domainText';
+import { describeAddendumSubject } from '../i18n/identityText';
 import { formatKilometres } from '../i18n/numberFormat';
 import type { Section } from './layout/sections';
 import { buildParagraphs, buildText } from './layout/text';
@@ -68,13 +68,9 @@ function buildIntroductionSection(
   context: PdfContext,
 ): Section {
   const { t } = context;
-  const subject = t(`pdf.addendum.subject.${report.type}`, {
-    reference: formatReference(report.id),
-    time: formatTimestamp(report.signedAt, 'dateTime', context),
-  });
   return {
     content: [
-      buildText(subject, 'strong'),
+      buildText(describeAddendumSubject(report, context), 'strong'),
       buildText(t('pdf.addendum.scope'), 'detail'),
     ],
   };

@@ -13,6 +13,7 @@ export function createQueryClient(): QueryClient {
         staleTime: Infinity,
         gcTime: 0,
       },
+      mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
 }

@@ -66,3 +66,12 @@ export interface AddendumDraft {
   correctedOdometerKm: number | null;
   photos: Photo[];
 }
+
+export function isAddendumDraftEmpty(draft: AddendumDraft): boolean {
+  return (
+    draft.text.trim() === '' &&
+    draft.damagedZoneId === null &&
+    draft.correctedOdometerKm === null &&
+    draft.photos.length === 0
+  );
+}

@@ -39,11 +39,15 @@ export function createPdfService(
   photoVariants: PhotoVariantService,
 ) {
   const { database, deviceId } = context;
-  const { fileStore, imageProcessor, pdfRenderer } = context.adapters;
+  const { clock, fileStore, imageProcessor, pdfRenderer } = context.adapters;
   const { saveRecord } = createRecordWriter(context);
   const imageSources = { media, photoVariants, imageProcessor };
   // One lock for each PDF, so a build that waits for downloads delays no other.
   const locks = new Map<string, Mutex>();
+
+  function getRecord(target: PdfTarget): Promise<SignedRecord> {
+    return database.runQuery(executor => getTargetRecord(executor, target));
+  }
 
   /** Building a report's or addendum's own PDF finalises it. */
   function buildPdf(
@@ -51,13 +55,30 @@ export function createPdfService(
     options: PdfBuildOptions = {},
   ): Promise<void> {
     return getLock(target).runExclusive(async () => {
-      const record = await database.runQuery(executor =>
-        getTargetRecord(executor, target),
-      );
+      const record = await getRecord(target);
       if (findPdfMediaId(record, target) === null) {
         const document = await buildDocument(record, target, options);
         await attachPdf(target, await storeRenderedPdf(document, record.id));
       }
+    });
+  }
+
+  /**
+   * Builds the PDFs that `record` lacks. Resolves to false when one fails, or
+   * after `timeoutMs`, in which case the build continues.
+   */
+  function completePdfs(
+    record: SignedRecord,
+    timeoutMs: number,
+  ): Promise<boolean> {
+    return new Promise(resolve => {
+      const cancelTimer = clock.startTimer(() => resolve(false), timeoutMs);
+      Promise.all(listPdfTargets(record).map(target => buildPdf(target)))
+        .then(
+          () => resolve(true),
+          () => resolve(false),
+        )
+        .finally(cancelTimer);
     });
   }
 
@@ -166,7 +187,7 @@ export function createPdfService(
     });
   }
 
-  return { buildPdf, buildPendingPdfs };
+  return { getRecord, buildPdf, completePdfs, buildPendingPdfs };
 }
 
 function listPrintedPhotos({ signedContent }: SignedRecord): PrintedPhoto[] {

@@ -33,16 +33,15 @@ export function findPdfMediaId(
     : record.pdfMediaId;
 }
 
+/** The PDF that finalises `record`. */
+export function getOwnPdfTarget(record: SignedRecord): PdfTarget {
+  return { kind: 'type' in record ? 'report' : 'addendum', id: record.id };
+}
+
 /** Lists the PDFs that `record` has once it is complete, in the order they are built. */
 export function listPdfTargets(record: SignedRecord): PdfTarget[] {
-  const { id } = record;
-  if (!('type' in record)) {
-    return [{ kind: 'addendum', id }];
-  }
-  return record.type === 'checkout'
-    ? [
-        { kind: 'report', id },
-        { kind: 'differential', id },
-      ]
-    : [{ kind: 'report', id }];
+  const ownTarget = getOwnPdfTarget(record);
+  return 'type' in record && record.type === 'checkout'
+    ? [ownTarget, { kind: 'differential', id: record.id }]
+    : [ownTarget];
 }

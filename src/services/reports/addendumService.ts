@@ -29,7 +29,7 @@ import type { ServiceContext } from '../serviceContext';
 import { editAddendumDraft, readAddendumDraft } from './addendumDraft';
 import { getSignedReport } from './reportDocumentReader';
 
-type UnsignedContent = Omit<
+export type UnsignedAddendumContent = Omit<
   AddendumContent,
   'addendumId' | 'signature' | 'signedAt' | 'utcOffsetMinutes'
 >;
@@ -37,7 +37,6 @@ type UnsignedContent = Omit<
 export interface AddendumDetails {
   addendum: Addendum;
   receivedAt: string | null;
-  isAuthoredHere: boolean;
 }
 
 export function createAddendumService(
@@ -53,7 +52,6 @@ export function createAddendumService(
       return {
         addendum,
         receivedAt: await findReceivedAt(executor, addendumId),
-        isAuthoredHere: addendum.authorDeviceId === deviceId,
       };
     });
   }
@@ -72,6 +70,13 @@ export function createAddendumService(
   function discardDraft(reportId: string): Promise<void> {
     return database.runTransaction(transaction =>
       deleteAddendumDraft(transaction, reportId),
+    );
+  }
+
+  /** Returns what signing the draft now would record. Throws for a draft that cannot be signed. */
+  function previewAddendum(reportId: string): Promise<UnsignedAddendumContent> {
+    return database.runQuery(async executor =>
+      buildContent(executor, await getSignedReport(executor, reportId)),
     );
   }
 
@@ -110,13 +115,20 @@ export function createAddendumService(
     return id;
   }
 
-  return { getAddendum, getDraft, updateDraft, discardDraft, signAddendum };
+  return {
+    getAddendum,
+    getDraft,
+    updateDraft,
+    discardDraft,
+    previewAddendum,
+    signAddendum,
+  };
 }
 
 async function buildContent(
   executor: Executor,
   report: SignedReport,
-): Promise<UnsignedContent> {
+): Promise<UnsignedAddendumContent> {
   const { text, damagedZoneId, correctedOdometerKm, photos } =
     await readAddendumDraft(executor, report.id);
   assertRule(

@@ -30,6 +30,8 @@ export interface ReportDetails {
   /** The rental's signed check-out, which has the comparison and the differential PDF. */
   checkoutReportId: string | null;
   addenda: Addendum[];
+  /** The addenda to this report and to `checkin`, oldest first. */
+  comparedAddenda: Addendum[];
   /** When the server first received the signed report. */
   receivedAt: string | null;
   /** Another report of this type was signed first for the same rental. */
@@ -65,6 +67,10 @@ export function createReportService({
         null;
       const primaryReport = findPrimaryReport(signedReports, report.type);
       const vehicle = await findVehicleSummary(executor, document.vehicle.id);
+      const addenda = await listAddenda(executor, reportId);
+      const checkinAddenda = checkin
+        ? await listAddenda(executor, checkin.id)
+        : [];
 
       return {
         report,
@@ -73,7 +79,12 @@ export function createReportService({
         comparison: checkin && compareReports(checkin.signedContent, document),
         checkoutReportId:
           findPrimaryReport(signedReports, 'checkout')?.id ?? null,
-        addenda: await listAddenda(executor, reportId),
+        addenda,
+        comparedAddenda: [...checkinAddenda, ...addenda].sort((first, second) =>
+          first.signedContent.signedAt.localeCompare(
+            second.signedContent.signedAt,
+          ),
+        ),
         receivedAt: await findReceivedAt(executor, reportId),
         isDuplicate: primaryReport !== null && primaryReport.id !== reportId,
         isAuthoredHere: report.authorDeviceId === deviceId,

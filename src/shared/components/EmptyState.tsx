@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Theme } from '../theme/theme';
@@ -18,6 +19,8 @@ interface EmptyStateProps {
   secondaryAction?: ButtonAction;
   /** A smaller illustration, for a sheet or one section of a screen. */
   compact?: boolean;
+  /** Shown under `message`. */
+  children?: ReactNode;
 }
 
 export function EmptyState({
@@ -27,6 +30,7 @@ export function EmptyState({
   action,
   secondaryAction,
   compact = false,
+  children,
 }: EmptyStateProps) {
   const styles = useThemedStyles(createStyles);
   const { height } = useWindowDimensions();
@@ -48,6 +52,7 @@ export function EmptyState({
           {message}
         </AppText>
       )}
+      {children}
       {action && <Button {...action} style={styles.action} />}
       {secondaryAction && <Button {...secondaryAction} variant="secondary" />}
     </View>

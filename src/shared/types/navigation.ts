@@ -57,6 +57,9 @@ export type StackRoutes = {
   Comparison: { reportId: string };
   /** Builds the PDF if it does not exist yet, then shows it. */
   Pdf: { source: PdfSource };
+  Addendum: { addendumId: string };
+  AddendumForm: { reportId: string };
+  AddendumSigning: { reportId: string };
 
   Settings: undefined;
   Branding: undefined;

@@ -1,10 +1,13 @@
-import { ListSkeleton } from '../../../shared/components/ListSkeleton';
-import { Screen } from '../../../shared/components/Screen';
+import type { ScreenProps } from '../../../shared/types/navigation';
+import { PrintablePdf } from '../components/PrintablePdf';
+import { StoredPdf } from '../components/StoredPdf';
 
-export function PdfScreen() {
-  return (
-    <Screen>
-      <ListSkeleton />
-    </Screen>
+export function PdfScreen({ route }: ScreenProps<'Pdf'>) {
+  const { source } = route.params;
+
+  return source.kind === 'sample' || source.kind === 'qrLabel' ? (
+    <PrintablePdf source={source} />
+  ) : (
+    <StoredPdf target={source} />
   );
 }

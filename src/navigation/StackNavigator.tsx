@@ -11,6 +11,7 @@ import { BrandingScreen } from '../features/branding/screens/BrandingScreen';
 import { CaptureScreen } from '../features/wizard/screens/CaptureScreen';
 import { ChargeFormScreen } from '../features/settlement/screens/ChargeFormScreen';
 import { ComparisonScreen } from '../features/reports/screens/ComparisonScreen';
+import { DeleteAccountScreen } from '../features/auth/screens/DeleteAccountScreen';
 import { PdfScreen } from '../features/reports/screens/PdfScreen';
 import { PhotoViewerScreen } from '../features/photos/screens/PhotoViewerScreen';
 import { RentalFormScreen } from '../features/rentals/screens/RentalFormScreen';
@@ -21,6 +22,7 @@ import { ReportScreen } from '../features/reports/screens/ReportScreen';
 import { ScanScreen } from '../features/scan/screens/ScanScreen';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
 import { SettlementScreen } from '../features/settlement/screens/SettlementScreen';
+import { SignInAgainScreen } from '../features/auth/screens/SignInAgainScreen';
 import { SigningReportScreen } from '../features/signing/screens/SigningReportScreen';
 import { SigningScreen } from '../features/signing/screens/SigningScreen';
 import { SyncLogScreen } from '../features/sync/screens/SyncLogScreen';
@@ -113,6 +115,16 @@ export function StackNavigator() {
         options={MODAL}
       />
       <Stack.Screen name="SyncLog" component={SyncLogScreen} />
+      <Stack.Screen
+        name="SignInAgain"
+        component={SignInAgainScreen}
+        options={MODAL}
+      />
+      <Stack.Screen
+        name="DeleteAccount"
+        component={DeleteAccountScreen}
+        options={MODAL}
+      />
     </Stack.Navigator>
   );
 }

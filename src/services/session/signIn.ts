@@ -7,11 +7,10 @@ import {
 import type { Language } from '../../domain/entities/fields';
 import { RequestFailedError } from '../../domain/errors';
 import { MAX_NAME_LENGTH } from '../../domain/limits';
+import { SIGN_IN_CODE_LENGTH } from '../../domain/signInCode';
 import { normaliseEmail } from '../../domain/typedInput';
 import type { Adapters } from '../../interfaces/Adapters';
 import { throwRequestError } from '../requestErrors';
-
-export const SIGN_IN_CODE_LENGTH = 6;
 
 /** Accepts a code as people paste it, such as `123 456`. */
 export function normaliseSubmission({

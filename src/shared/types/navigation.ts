@@ -64,7 +64,20 @@ export type StackRoutes = {
   Settings: undefined;
   Branding: undefined;
   SyncLog: undefined;
+  SignInAgain: undefined;
+  DeleteAccount: undefined;
 };
+
+/** Identifies a code that the server has mailed to `email`. */
+export type CodeChallenge = { email: string; challengeId: string };
+
+export type SignInRoutes = {
+  SignIn: undefined;
+  SignInCode: CodeChallenge;
+};
+
+export type SignInScreenProps<Route extends keyof SignInRoutes> =
+  NativeStackScreenProps<SignInRoutes, Route>;
 
 export type ScreenProps<Route extends keyof StackRoutes> =
   NativeStackScreenProps<StackRoutes, Route>;

@@ -10,6 +10,7 @@ export { default as home } from './home.json';
 export { default as mail } from './mail.json';
 export { default as pdf } from './pdf.json';
 export { default as photos } from './photos.json';
+export { default as recovery } from './recovery.json';
 export { default as rentals } from './rentals.json';
 export { default as renters } from './renters.json';
 export { default as reports } from './reports.json';

@@ -1,0 +1,5 @@
+import { z } from 'zod';
+
+import { emailField } from './formFields';
+
+export const signInFormSchema = z.object({ email: emailField });

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../../shared/components/Banner';
+import { Button } from '../../../shared/components/Button';
+import { ConfirmSheet } from '../../../shared/components/ConfirmSheet';
+import { useSession } from '../../../shared/contexts';
+import { useAction } from '../../../shared/hooks/useAction';
+
+interface EraseDataButtonProps {
+  label: string;
+  /** Names what is lost. */
+  warning: string;
+  disabled?: boolean;
+}
+
+/** Erases the account's data on this device, after a confirmation. */
+export function EraseDataButton({
+  label,
+  warning,
+  disabled,
+}: EraseDataButtonProps) {
+  const { t } = useTranslation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const erasure = useAction(useSession(state => state.eraseLocalData));
+
+  return (
+    <>
+      <Button
+        variant="secondary"
+        tone="danger"
+        label={label}
+        busy={erasure.isRunning}
+        disabled={disabled}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmSheet
+        destructive
+        visible={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        title={t('recovery.erase.title')}
+        confirmLabel={t('recovery.erase.confirm')}
+        onConfirm={erasure.runAction}
+      >
+        <Banner
+          tone="danger"
+          title={t('recovery.erase.warningTitle')}
+          message={warning}
+        />
+      </ConfirmSheet>
+    </>
+  );
+}

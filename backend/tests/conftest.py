@@ -7,6 +7,7 @@ import pytest
 import trustme
 from httpx import ASGITransport, AsyncClient
 from psycopg import sql
+from sqlalchemy.orm import close_all_sessions
 
 from app import cli
 from app.main import app, open_resources
@@ -30,6 +31,8 @@ def database_url():
         monkeypatch.setenv("PGTZ", "Europe/Paris")
         cli.prepare_database()
         yield url
+    # Celery's PostgreSQL transport leaves its sessions open.
+    close_all_sessions()
     with psycopg.connect(url, dbname="postgres", autocommit=True) as connection:
         connection.execute(sql.SQL("DROP DATABASE {} WITH (FORCE)").format(sql.Identifier(name)))
 

@@ -20,6 +20,8 @@ const DAY_FIRST_PATTERNS = {
   shortDayMonthTime: 'D MMM HH:mm',
   weekdayDayMonth: 'dddd D MMMM',
   shortWeekdayDate: 'ddd D MMM YYYY',
+  shortWeekdayTime: 'ddd D MMM, HH:mm',
+  shortWeekdayDateTime: 'ddd D MMM YYYY, HH:mm',
   date: 'D MMMM YYYY',
   shortDate: 'D MMM YYYY',
   dateTime: 'D MMMM YYYY, HH:mm',

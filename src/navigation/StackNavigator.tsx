@@ -26,6 +26,12 @@ import { SignInAgainScreen } from '../features/auth/screens/SignInAgainScreen';
 import { SigningReportScreen } from '../features/signing/screens/SigningReportScreen';
 import { SigningScreen } from '../features/signing/screens/SigningScreen';
 import { SyncLogScreen } from '../features/sync/screens/SyncLogScreen';
+import { ArchivedVehiclesScreen } from '../features/fleet/screens/ArchivedVehiclesScreen';
+import { DamageHistoryScreen } from '../features/fleet/screens/DamageHistoryScreen';
+import { EquipmentFormScreen } from '../features/fleet/screens/EquipmentFormScreen';
+import { VehicleLayoutScreen } from '../features/fleet/screens/VehicleLayoutScreen';
+import { VehicleRentalsScreen } from '../features/fleet/screens/VehicleRentalsScreen';
+import { ZoneFormScreen } from '../features/fleet/screens/ZoneFormScreen';
 import { VehicleFormScreen } from '../features/fleet/screens/VehicleFormScreen';
 import { VehicleScreen } from '../features/fleet/screens/VehicleScreen';
 import { WizardScreen } from '../features/wizard/screens/WizardScreen';
@@ -47,6 +53,23 @@ export function StackNavigator() {
         name="VehicleForm"
         component={VehicleFormScreen}
         options={MODAL}
+      />
+      <Stack.Screen name="VehicleLayout" component={VehicleLayoutScreen} />
+      <Stack.Screen
+        name="ZoneForm"
+        component={ZoneFormScreen}
+        options={MODAL}
+      />
+      <Stack.Screen
+        name="EquipmentForm"
+        component={EquipmentFormScreen}
+        options={MODAL}
+      />
+      <Stack.Screen name="DamageHistory" component={DamageHistoryScreen} />
+      <Stack.Screen name="VehicleRentals" component={VehicleRentalsScreen} />
+      <Stack.Screen
+        name="ArchivedVehicles"
+        component={ArchivedVehiclesScreen}
       />
       <Stack.Screen name="Scan" component={ScanScreen} options={MODAL} />
 

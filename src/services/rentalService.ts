@@ -11,9 +11,10 @@ import {
   listRentalSummaries,
 } from '../database/repositories/rentalRepository';
 import { listRentalReports } from '../database/repositories/reportRepository';
-import type { Rental } from '../domain/entities/rental';
+import type { Rates, Rental } from '../domain/entities/rental';
 import { isSignedReport } from '../domain/entities/report';
 import { assertFound, assertRule } from '../domain/errors';
+import { findPrimaryReport } from '../domain/rentalStatus';
 import {
   summariseReport,
   type PageRequest,
@@ -23,6 +24,7 @@ import {
 } from '../domain/summaries';
 import { toLocalDate } from '../domain/time';
 import type { Executor } from '../database/database';
+import { readBranding } from './brandingService';
 import { createRecordWriter } from './recordWriter';
 import type { ServiceContext } from './serviceContext';
 
@@ -34,6 +36,10 @@ export type RentalInput = Omit<
 export interface RentalDetails extends RentalSummary {
   /** Drafts, then signed reports in signing order. A second signed report of a type is a duplicate. */
   reports: ReportSummary[];
+  /** The signed check-in's deposit, else the rental's. */
+  depositCents: number;
+  /** What applies when `rental.rates` is null: the signed check-in's rates, else the account's. */
+  defaultRates: Rates;
 }
 
 /** Something that the user can accept before saving. */
@@ -63,11 +69,26 @@ export function createRentalService(context: ServiceContext) {
       const summary = await findRentalSummary(executor, rentalId);
       assertFound(summary, 'rental', rentalId);
       const reports = await listRentalReports(executor, rentalId);
+      const checkin = findPrimaryReport(reports, 'checkin')?.signedContent;
       return {
         ...summary,
+        depositCents: checkin?.depositCents ?? summary.rental.depositCents,
+        defaultRates:
+          checkin?.rental.rates ?? (await readBranding(executor)).rates,
         reports: reports.map(report => summariseReport(report, summary)),
       };
     });
+  }
+
+  /** Finds the deposit of the vehicle's latest rental, if that rental is in `currency`. */
+  async function findLatestDepositCents(
+    vehicleId: string,
+    currency: string,
+  ): Promise<number | null> {
+    const [latest] = await listRentals({ vehicleId }, { offset: 0, limit: 1 });
+    return latest?.rental.currency === currency
+      ? latest.rental.depositCents
+      : null;
   }
 
   /** `rentalId` is the rental being edited, if any. */
@@ -148,6 +169,7 @@ export function createRentalService(context: ServiceContext) {
     listRentals,
     getRentalCount,
     getRental,
+    findLatestDepositCents,
     listWarnings,
     createRental,
     updateRental,

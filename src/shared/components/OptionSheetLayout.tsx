@@ -9,11 +9,15 @@ import { Button, type ButtonAction } from './Button';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
 
+export interface SearchAction extends Omit<ButtonAction, 'onPress'> {
+  onPress: (searchTerm: string) => void;
+}
+
 interface OptionSheetLayoutProps<Value> extends SheetVisibility {
   title: string;
   onSelect: (value: Value) => void;
   searchPlaceholder?: string;
-  action?: ButtonAction;
+  action?: SearchAction;
   /** Renders the list. `selectValue` closes the sheet, then calls `onSelect`. */
   children: (
     searchTerm: string,
@@ -46,7 +50,7 @@ export function OptionSheetLayout<Value>({
           <Button
             {...action}
             variant="secondary"
-            onPress={() => closeWithResult(action.onPress)}
+            onPress={() => closeWithResult(() => action.onPress(searchTerm))}
           />
         )
       }

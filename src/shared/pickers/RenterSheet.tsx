@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import type { Renter } from '../../domain/entities/renter';
 import type { RenterSummary } from '../../domain/summaries';
 import { Avatar } from '../components/Avatar';
-import type { ButtonAction } from '../components/Button';
 import type { SheetOption } from '../components/OptionSheet';
-import { OptionSheetLayout } from '../components/OptionSheetLayout';
+import {
+  OptionSheetLayout,
+  type SearchAction,
+} from '../components/OptionSheetLayout';
 import { useServices } from '../contexts';
 import type { SheetVisibility } from '../hooks/useSheetResult';
 import { PagedOptionList } from './PagedOptionList';
@@ -15,7 +17,7 @@ interface RenterSheetProps extends SheetVisibility {
   value?: string | null;
   onSelect: (renter: Renter) => void;
   /** A button under the list. */
-  action?: ButtonAction;
+  action?: SearchAction;
 }
 
 export function RenterSheet({ value, ...layoutProps }: RenterSheetProps) {

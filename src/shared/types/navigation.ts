@@ -16,16 +16,32 @@ export type TabRoutes = {
   History: undefined;
 };
 
+interface RentalPartyParams {
+  /** Passes the new record back to the rental form, instead of opening it. */
+  isForRental?: boolean;
+}
+
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 
   Vehicle: { vehicleId: string };
   /** `vehicleId` edits that vehicle; `sourceVehicleId` duplicates it. */
-  VehicleForm: { vehicleId?: string; sourceVehicleId?: string } | undefined;
+  VehicleForm:
+    | (RentalPartyParams & { vehicleId?: string; sourceVehicleId?: string })
+    | undefined;
+  VehicleLayout: { vehicleId: string; tab?: 'zones' | 'equipment' };
+  ZoneForm: { vehicleId: string; zoneId?: string };
+  /** `itemId` edits that item; `zoneId` preselects. */
+  EquipmentForm: { vehicleId: string; itemId?: string; zoneId?: string };
+  DamageHistory: { vehicleId: string };
+  VehicleRentals: { vehicleId: string };
+  ArchivedVehicles: undefined;
   Scan: undefined;
 
   Renter: { renterId: string };
-  RenterForm: { renterId?: string } | undefined;
+  /** `renterId` edits that renter; `fullName` prefills a new one. */
+  RenterForm:
+    (RentalPartyParams & { renterId?: string; fullName?: string }) | undefined;
   Rental: { rentalId: string };
   /** `rentalId` edits that rental; the other ids preselect. */
   RentalForm:

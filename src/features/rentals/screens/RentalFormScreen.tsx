@@ -1,10 +1,17 @@
-import { ListSkeleton } from '../../../shared/components/ListSkeleton';
-import { Screen } from '../../../shared/components/Screen';
+import { useTranslation } from 'react-i18next';
 
-export function RentalFormScreen() {
+import { QueryScreen } from '../../../shared/components/QueryScreen';
+import type { ScreenProps } from '../../../shared/types/navigation';
+import { RentalForm } from '../components/RentalForm';
+import { useRentalFormSource } from '../hooks/useRentalFormSource';
+
+export function RentalFormScreen({ route }: ScreenProps<'RentalForm'>) {
+  const { t } = useTranslation();
+  const query = useRentalFormSource(route);
+
   return (
-    <Screen>
-      <ListSkeleton />
-    </Screen>
+    <QueryScreen query={query} title={t('domain.rental')}>
+      {source => <RentalForm {...route.params} source={source} />}
+    </QueryScreen>
   );
 }

@@ -75,3 +75,8 @@ export async function typeText(label: string | RegExp, text: string) {
   const field = await screen.findByLabelText(label);
   await performAction(() => fireEvent.changeText(field, text));
 }
+
+export async function setSwitch(name: string, value: boolean) {
+  const control = await screen.findByRole('switch', { name });
+  await performAction(() => fireEvent(control, 'valueChange', value));
+}

@@ -6,6 +6,7 @@ import { joinLines, joinParts } from '../domain/text';
 import { formatCalendarDate, formatTimestamp } from './dateFormat';
 import { formatLitres } from './numberFormat';
 import type { TextContext } from './textContext';
+import { describeModel } from './vehicleText';
 
 export interface Identity {
   vehicle: Omit<Snapshot['vehicle'], 'id'>;
@@ -43,9 +44,7 @@ export function listVehicleDetails(
 ): (string | null)[] {
   return [
     joinParts([
-      model,
-      year,
-      fuelType !== 'other' && t(`domain.fuelType.${fuelType}`),
+      describeModel({ model, year, fuelType }, t),
       fuelType !== 'electric' &&
         tankLitres &&
         formatLitres(tankLitres, language),

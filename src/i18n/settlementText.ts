@@ -78,7 +78,7 @@ export function formatDeduction(
 
 export function listAgreedRates(
   rental: Snapshot['rental'],
-  { t, language }: TextContext,
+  { t, language }: Pick<TextContext, 't' | 'language'>,
 ): LabelledValue[] {
   const { rates, currency } = rental;
   const formatDistance = (km: number): string => formatKilometres(km, language);

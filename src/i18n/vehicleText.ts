@@ -8,7 +8,11 @@ export function describeModel(
   { model, year, fuelType }: Pick<Vehicle, 'model' | 'year' | 'fuelType'>,
   t: TFunction,
 ): string {
-  return joinParts([model, year, t(`domain.fuelType.${fuelType}`)]);
+  return joinParts([
+    model,
+    year,
+    fuelType !== 'other' && t(`domain.fuelType.${fuelType}`),
+  ]);
 }
 
 /** `Kettle` or `Camping chairs × 2`. */

@@ -36,7 +36,7 @@ export function EquipmentForm({
     defaultValues: {
       name: item?.name ?? '',
       expectedQty: item?.expectedQty ?? 1,
-      zoneId: zoneId ?? layout[0]?.zone.id,
+      zoneId: zoneId ?? layout[0]?.zone.id ?? '',
     },
   });
   const { control } = form;

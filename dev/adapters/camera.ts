@@ -6,6 +6,7 @@ import { QrScannerView } from './QrScannerView';
 export const camera: Camera = {
   CameraView,
   QrScannerView,
+  frameOrientation: 'landscape',
   getPermission,
   requestPermission: getPermission,
 };

@@ -30,6 +30,8 @@ export interface QrScannerViewProps extends ViewfinderProps {
 export interface Camera {
   CameraView: ComponentType<CameraViewProps>;
   QrScannerView: ComponentType<QrScannerViewProps>;
+  /** How `CameraView` shows its frame, however the phone is held. */
+  frameOrientation: 'portrait' | 'landscape';
   getPermission(): Promise<CameraPermission>;
   requestPermission(): Promise<'granted' | 'denied'>;
 }

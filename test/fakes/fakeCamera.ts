@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle } from 'react';
+import { useEffect, useImperativeHandle, type ReactNode } from 'react';
 
 import type {
   Camera,
@@ -12,7 +12,7 @@ import { encodeFakeImage } from './fakeImageProcessor';
 export function createFakeCamera(fileStore: FakeFileStore) {
   const mountedScanners = new Set<QrScannerViewProps>();
 
-  function CameraView({ ref, isActive, onReady }: CameraViewProps) {
+  function CameraView({ ref, isActive, onReady }: CameraViewProps): ReactNode {
     useImperativeHandle(ref, () => ({
       capturePhoto: async () =>
         fileStore.addFile(
@@ -46,6 +46,7 @@ export function createFakeCamera(fileStore: FakeFileStore) {
   const camera = {
     CameraView,
     QrScannerView,
+    frameOrientation: 'portrait' as const,
     permission: 'granted' as CameraPermission,
     isActive: false,
     /** The next captures. A unique fake image is used when this is empty. */

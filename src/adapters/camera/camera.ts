@@ -27,6 +27,7 @@ export function createCamera(
       operatingSystem === 'ios'
         ? createIosQrScannerView(library)
         : createAndroidQrScannerView(library),
+    frameOrientation: 'portrait',
     getPermission: async () => PERMISSIONS[VisionCamera.cameraPermissionStatus],
     async requestPermission() {
       const isGranted = await VisionCamera.requestCameraPermission();

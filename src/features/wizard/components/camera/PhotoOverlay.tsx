@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 
 import type { Photo } from '../../../../domain/entities/photo';
+import { useAdapters } from '../../../../shared/contexts';
 import { usePhotoUri } from '../../../../shared/media/useMediaUri';
 
 interface PhotoOverlayProps {
@@ -10,13 +11,16 @@ interface PhotoOverlayProps {
   plate: string;
 }
 
-/** A translucent `photo` over the preview. A landscape photo is rotated, as the phone was to take it. */
+/** A translucent `photo` over the preview. It is rotated if the phone was rotated to take it. */
 export function PhotoOverlay({ photo, plate }: PhotoOverlayProps) {
   const { t } = useTranslation();
+  const { camera } = useAdapters();
   const { data: uri } = usePhotoUri(photo, plate, 'stamped');
   const [frame, setFrame] = useState({ width: 0, height: 0 });
+  const photoOrientation =
+    photo.width > photo.height ? 'landscape' : 'portrait';
   const imageStyle =
-    photo.width > photo.height
+    photoOrientation !== camera.frameOrientation
       ? {
           width: frame.height,
           height: frame.width,

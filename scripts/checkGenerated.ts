@@ -4,6 +4,7 @@ import { readFileSync } from 'node:fs';
 
 const OUTPUT_PATHS_BY_SCRIPT = {
   'generate:api': ['backend/openapi.json', 'src/api/schema.generated.ts'],
+  'generate:licences': ['src/features/settings/licences.generated.json'],
   'generate:migrations': ['src/database/migrations/index.generated.ts'],
 };
 

@@ -11,7 +11,10 @@ import { BrandingScreen } from '../features/branding/screens/BrandingScreen';
 import { CaptureScreen } from '../features/wizard/screens/CaptureScreen';
 import { ChargeFormScreen } from '../features/settlement/screens/ChargeFormScreen';
 import { ComparisonScreen } from '../features/reports/screens/ComparisonScreen';
+import { DefaultRatesScreen } from '../features/settings/screens/DefaultRatesScreen';
 import { DeleteAccountScreen } from '../features/auth/screens/DeleteAccountScreen';
+import { DevicesScreen } from '../features/settings/screens/DevicesScreen';
+import { LicencesScreen } from '../features/settings/screens/LicencesScreen';
 import { PdfScreen } from '../features/reports/screens/PdfScreen';
 import { PhotoViewerScreen } from '../features/photos/screens/PhotoViewerScreen';
 import { RentalFormScreen } from '../features/rentals/screens/RentalFormScreen';
@@ -137,6 +140,13 @@ export function StackNavigator() {
         component={BrandingScreen}
         options={MODAL}
       />
+      <Stack.Screen
+        name="DefaultRates"
+        component={DefaultRatesScreen}
+        options={MODAL}
+      />
+      <Stack.Screen name="Devices" component={DevicesScreen} />
+      <Stack.Screen name="Licences" component={LicencesScreen} />
       <Stack.Screen name="SyncLog" component={SyncLogScreen} />
       <Stack.Screen
         name="SignInAgain"

@@ -9,7 +9,7 @@ import { toLocalDate, toTimestamp } from '../../domain/time';
 import type { PdfDocument } from '../../pdf/pdfDocument';
 import { buildQrLabelPdf } from '../../pdf/qrLabelPdf';
 import { buildSamplePdf } from '../../pdf/samplePdf';
-import { readBranding } from '../brandingService';
+import { readBranding, type BrandingChanges } from '../brandingService';
 import type { MediaService } from '../mediaService';
 import type { ServiceContext } from '../serviceContext';
 import { consumeFile } from '../temporaryFiles';
@@ -18,7 +18,8 @@ import { findPdfMediaId, getTargetRecord, type PdfTarget } from './pdfTarget';
 /** A stored PDF, or one that is rendered each time and never stored. */
 export type PdfSource =
   | PdfTarget
-  | { kind: 'sample'; language: Language }
+  /** `brandingChanges` previews edits that are not saved yet. */
+  | { kind: 'sample'; language: Language; brandingChanges?: BrandingChanges }
   | { kind: 'qrLabel'; vehicleId: string; language: Language };
 
 export type PdfFileService = ReturnType<typeof createPdfFileService>;
@@ -34,7 +35,7 @@ export function createPdfFileService(
   function writeFile(source: PdfSource): Promise<string> {
     switch (source.kind) {
       case 'sample':
-        return writeSample(source.language);
+        return writeSample(source.language, source.brandingChanges);
       case 'qrLabel':
         return writeQrLabel(source.vehicleId, source.language);
       default:
@@ -71,8 +72,14 @@ export function createPdfFileService(
     return [title, vehicle.plate, toLocalDate(signedAt, utcOffsetMinutes)];
   }
 
-  async function writeSample(language: Language): Promise<string> {
-    const branding = await database.runQuery(readBranding);
+  async function writeSample(
+    language: Language,
+    brandingChanges?: BrandingChanges,
+  ): Promise<string> {
+    const branding = {
+      ...(await database.runQuery(readBranding)),
+      ...brandingChanges,
+    };
     const { termsText, legalNoticesText } = getLegalTexts(branding, language);
     const { logo, currency, rates } = branding;
     const images = new Map(

@@ -3,7 +3,7 @@ import { LANGUAGE_NAMES } from '../../i18n';
 import { OptionSheet } from '../components/OptionSheet';
 import type { SheetVisibility } from '../hooks/useSheetResult';
 
-const OPTIONS = LANGUAGES.map(language => ({
+export const LANGUAGE_OPTIONS = LANGUAGES.map(language => ({
   value: language,
   label: LANGUAGE_NAMES[language],
 }));
@@ -15,5 +15,5 @@ interface LanguageSheetProps extends SheetVisibility {
 }
 
 export function LanguageSheet(props: LanguageSheetProps) {
-  return <OptionSheet {...props} options={OPTIONS} />;
+  return <OptionSheet {...props} options={LANGUAGE_OPTIONS} />;
 }

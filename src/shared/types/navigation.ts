@@ -79,6 +79,9 @@ export type StackRoutes = {
 
   Settings: undefined;
   Branding: undefined;
+  DefaultRates: undefined;
+  Devices: undefined;
+  Licences: undefined;
   SyncLog: undefined;
   SignInAgain: undefined;
   DeleteAccount: undefined;

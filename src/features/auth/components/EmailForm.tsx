@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { signInFormSchema } from '../../../domain/forms/signInForm';
+import { emailFormSchema } from '../../../domain/forms/emailForm';
 import { FormTextField } from '../../../shared/components/FormTextField';
 import type { CodeChallenge } from '../../../shared/types/navigation';
 import { useCodeRequest } from '../hooks/useCodeRequest';
@@ -16,7 +16,7 @@ export function EmailForm({ onCodeSent }: EmailFormProps) {
   const { t } = useTranslation();
   const { sendCode, isSending, requestError } = useCodeRequest(onCodeSent);
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(signInFormSchema),
+    resolver: zodResolver(emailFormSchema),
     defaultValues: { email: '' },
   });
   const submitEmail = handleSubmit(({ email }) => sendCode(email));

@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { joinParts } from '../../../domain/text';
+import type { SignedInDevice } from '../../../services/session/deviceService';
+import { Button } from '../../../shared/components/Button';
+import { ConfirmSheet } from '../../../shared/components/ConfirmSheet';
+import { ListRow } from '../../../shared/components/ListRow';
+import { Pill } from '../../../shared/components/Pill';
+import { useDeviceTime } from '../../../shared/hooks/useDeviceTime';
+
+interface DeviceRowProps {
+  device: SignedInDevice;
+  disabled: boolean;
+  onSignOut: () => void;
+}
+
+export function DeviceRow({ device, disabled, onSignOut }: DeviceRowProps) {
+  const { t } = useTranslation();
+  const { formatTime } = useDeviceTime();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { name, isCurrent, createdAt, lastSeenAt } = device;
+  const subtitleLines = [
+    !isCurrent &&
+      t('settings.devices.lastSeen', {
+        time: formatTime(lastSeenAt, 'shortDateTime'),
+      }),
+    t('settings.devices.since', { date: formatTime(createdAt, 'shortDate') }),
+  ];
+
+  return (
+    <>
+      <ListRow
+        icon="cellphone"
+        title={name}
+        subtitle={joinParts(subtitleLines, '\n')}
+        trailing={
+          isCurrent && (
+            <Pill tone="primary" label={t('settings.section.phone')} />
+          )
+        }
+        control={
+          !isCurrent && (
+            <Button
+              variant="text"
+              tone="danger"
+              label={t('settings.devices.signOut')}
+              accessibilityLabel={`${t('settings.devices.signOut')}, ${name}`}
+              disabled={disabled}
+              onPress={() => setIsConfirming(true)}
+            />
+          )
+        }
+      />
+      <ConfirmSheet
+        destructive
+        visible={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        title={t('settings.devices.confirmTitle', { name })}
+        message={t('settings.devices.confirmMessage')}
+        confirmLabel={t('settings.devices.confirm')}
+        onConfirm={onSignOut}
+      />
+    </>
+  );
+}

@@ -1,3 +1,5 @@
+import { randomBytes } from 'node:crypto';
+
 import type { ImageSize } from '../src/interfaces/ImageProcessor';
 import { loadSkia } from './skia';
 
@@ -35,6 +37,29 @@ export async function drawImageFile({
     canvas.drawRect(bounds, paint);
   }
   return surface.makeImageSnapshot().encodeToBase64(IMAGE_FORMATS[format], 95);
+}
+
+/** Returns a JPEG of enlarged noise, which compresses worse than a photo of a van. */
+export async function drawNoiseJpeg({
+  width,
+  height,
+}: ImageSize): Promise<Buffer> {
+  const skia = await loadSkia();
+  const noiseSize = { width: 480, height: 360 };
+  const bytesPerRow = noiseSize.width * 4;
+  const noise = skia.Image.MakeImage(
+    { ...noiseSize, ...UNPREMULTIPLIED_RGBA },
+    skia.Data.fromBytes(randomBytes(bytesPerRow * noiseSize.height)),
+    bytesPerRow,
+  )!;
+  const surface = skia.Surface.Make(width, height)!;
+  const canvas = surface.getCanvas();
+  canvas.clear(skia.Color('white'));
+  canvas.scale(width / noiseSize.width, height / noiseSize.height);
+  canvas.drawImage(noise, 0, 0);
+  return Buffer.from(
+    surface.makeImageSnapshot().encodeToBytes(IMAGE_FORMATS.jpeg, 75),
+  );
 }
 
 /** Inserts an EXIF segment with `orientation`, followed by the bytes of `thumbnailBase64`. */

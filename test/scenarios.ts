@@ -69,7 +69,7 @@ export async function addZonePhoto(
   phone: TestPhone,
   reportId: string,
   zoneName: string,
-  content = encodeFakeImage(),
+  content: Buffer = encodeFakeImage(),
 ) {
   const { id: zoneEntryId } = await getZoneEntry(phone, reportId, zoneName);
   return phone.services.photos.addPhoto(

@@ -3,6 +3,7 @@ import type { Signature } from '../../domain/entities/snapshot';
 import { assertRule, StorageFullError } from '../../domain/errors';
 import { getImageMime } from '../../domain/imageFormat';
 import { toTimestamp } from '../../domain/time';
+import type { ImageVariant } from '../../interfaces/ImageProcessor';
 import type { MediaService } from '../mediaService';
 import type { ServiceContext } from '../serviceContext';
 
@@ -10,6 +11,12 @@ import type { ServiceContext } from '../serviceContext';
 const REQUIRED_FREE_BYTES = 100_000_000;
 /** Strokes that span less of the pad than this are a dot, not a signature. */
 const MIN_SIGNATURE_EXTENT_FRACTION = 0.06;
+
+const DECODING_PROBE: ImageVariant = {
+  maxEdgePx: 16,
+  format: 'jpeg',
+  quality: 1,
+};
 
 /** A temporary image file from the camera or the gallery. */
 export interface CapturedFile {
@@ -54,6 +61,10 @@ export function createCaptureService(
     const base64 = await media.readFile(path);
     const mime = getImageMime(base64);
     const size = await imageProcessor.measureImage(base64);
+    if (captureSource === 'gallery') {
+      // Measuring reads only the header, and an imported file's pixels may be corrupt.
+      await imageProcessor.renderVariants(base64, [DECODING_PROBE]);
+    }
     const reference = await media.storeFile(path, { mime, base64 }, ownerId);
     return {
       id: random.createUuid(),

@@ -13,7 +13,8 @@ import type { PhotoVariantService } from '../media/photoVariantService';
 import type { MediaService } from '../mediaService';
 
 /** Leaves 2 MB of the renderer's 12 MB HTML limit for text, fonts, logo and signatures. */
-const MAX_PHOTOS_BASE64_LENGTH = 10_000_000;
+const MAX_PHOTOS_HTML_LENGTH = 10_000_000;
+const HTML_LENGTH_PER_ANNOTATION_POINT = 16;
 
 export interface PdfBuildOptions {
   /** The user confirmed that a file lost for good prints as "photo missing". */
@@ -72,7 +73,7 @@ export async function loadPdfImages(
     });
   }
 
-  const maxBase64Length = MAX_PHOTOS_BASE64_LENGTH / printedPhotos.length;
+  const maxBase64Length = computePhotoBudget(printedPhotos);
   for (const [photoIndex, { photo, plate }] of printedPhotos.entries()) {
     await addImage(photo, () =>
       photoVariants.loadPdfCopy(photo, plate, maxBase64Length),
@@ -80,6 +81,15 @@ export async function loadPdfImages(
     onProgress?.((photoIndex + 1) / printedPhotos.length);
   }
   return images;
+}
+
+/** Returns the base64 length that each photo may have, after the space that annotations take. */
+function computePhotoBudget(printedPhotos: PrintedPhoto[]): number {
+  const pointCount = printedPhotos
+    .flatMap(({ photo }) => photo.annotations)
+    .flatMap(annotation => annotation.points).length;
+  const annotationLength = pointCount * HTML_LENGTH_PER_ANNOTATION_POINT;
+  return (MAX_PHOTOS_HTML_LENGTH - annotationLength) / printedPhotos.length;
 }
 
 function isPermanentLoss(error: unknown): boolean {

@@ -72,6 +72,9 @@ export function createRecordWriter({
 
     async deleteRecord(transaction, entity, id) {
       const previous = await getRecord(transaction, entity, id);
+      if (previous.deleted) {
+        return;
+      }
       // The smallest step lets any concurrent edit beat the deletion.
       await commitVersion(transaction, entity, previous, {
         ...previous,

@@ -127,7 +127,12 @@ export const reports = sqliteTable(
     index('reports_by_rental').on(table.rentalId, table.signedAt),
     index('reports_by_status').on(table.status, table.deleted, table.sortKey),
     index('reports_by_vehicle').on(table.vehicleId, table.sortKey),
-    index('reports_by_vehicle_signing').on(table.vehicleId, table.signedAt),
+    index('reports_by_vehicle_signing').on(
+      table.vehicleId,
+      table.signedAt,
+      table.type,
+      table.id,
+    ),
     index('reports_by_vehicle_odometer').on(table.vehicleId, table.odometerKm),
     index('reports_by_renter').on(table.renterId, table.sortKey),
     index('reports_by_pdf_need').on(table.needsPdf),

@@ -51,7 +51,10 @@ export class FakeDatabaseDriver implements DatabaseDriver {
       },
       close: async () => {
         const wasOpen = this.openConnections.delete(connection);
-        if (wasOpen && !capi.sqlite3_get_autocommit(file.database)) {
+        if (
+          wasOpen &&
+          capi.sqlite3_txn_state(file.database, 'main') !== capi.SQLITE_TXN_NONE
+        ) {
           file.database.exec('ROLLBACK');
         }
       },

@@ -20,7 +20,7 @@ export const RECORD_MIGRATIONS = [
     "CREATE INDEX `reports_by_rental` ON `reports` (`rental_id`,`signed_at`);",
     "CREATE INDEX `reports_by_status` ON `reports` (`status`,`deleted`,`sort_key`);",
     "CREATE INDEX `reports_by_vehicle` ON `reports` (`vehicle_id`,`sort_key`);",
-    "CREATE INDEX `reports_by_vehicle_signing` ON `reports` (`vehicle_id`,`signed_at`);",
+    "CREATE INDEX `reports_by_vehicle_signing` ON `reports` (`vehicle_id`,`signed_at`,`type`,`id`);",
     "CREATE INDEX `reports_by_vehicle_odometer` ON `reports` (`vehicle_id`,`odometer_km`);",
     "CREATE INDEX `reports_by_renter` ON `reports` (`renter_id`,`sort_key`);",
     "CREATE INDEX `reports_by_pdf_need` ON `reports` (`needs_pdf`);",

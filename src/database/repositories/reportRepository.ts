@@ -43,7 +43,7 @@ export async function findLatestSignedReport(
     .select({ record: reports.record })
     .from(reports)
     .where(and(eq(reports.vehicleId, vehicleId), isNotNull(reports.signedAt)))
-    .orderBy(desc(reports.signedAt), desc(reports.type), reports.id)
+    .orderBy(desc(reports.signedAt), desc(reports.type), desc(reports.id))
     .limit(1);
   return rows.map(row => row.record).find(isSignedReport) ?? null;
 }

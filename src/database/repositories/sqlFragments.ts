@@ -22,5 +22,5 @@ export function containsTerm(column: SQLWrapper, searchTerm: string): SQL {
 export const vehicleCover: SQL<MediaReference | null> = sql`(
   SELECT json_extract(reports.summary, '$.cover') FROM reports
   WHERE reports.vehicle_id = vehicles.id AND reports.signed_at IS NOT NULL
-  ORDER BY reports.signed_at DESC, reports.type DESC, reports.id LIMIT 1
+  ORDER BY reports.signed_at DESC, reports.type DESC, reports.id DESC LIMIT 1
 )`.mapWith((json: string) => mediaReferenceSchema.parse(JSON.parse(json)));

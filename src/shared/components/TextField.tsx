@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import type { Theme } from '../theme/theme';
 import { useTheme, useThemedStyles } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
@@ -9,6 +10,8 @@ import { FieldLayout, getFieldBoxStyle, type FieldProps } from './FieldLayout';
 
 const MIN_MULTILINE_HEIGHT = 63;
 const MAX_MULTILINE_HEIGHT = 210;
+/** The digits are already large, and seven of them must fit. */
+const MAX_READING_FONT_SCALE = 1.1;
 
 export interface TextFieldProps
   extends FieldProps, Omit<AppTextInputProps, 'style' | 'onContentSizeChange'> {
@@ -33,6 +36,7 @@ export function TextField({
 }: TextFieldProps) {
   const theme = useTheme();
   const styles = useThemedStyles(createStyles);
+  const isNarrow = useIsNarrowWindow();
   const [isFocused, setIsFocused] = useState(false);
   const [contentHeight, setContentHeight] = useState(0);
   const focusHighlight = isFocused ? 'primary' : null;
@@ -53,6 +57,9 @@ export function TextField({
         <AppTextInput
           aria-label={label}
           accessibilityHint={error ?? hint}
+          maxFontSizeMultiplier={
+            variant === 'reading' ? MAX_READING_FONT_SCALE : undefined
+          }
           {...inputProps}
           multiline={multiline}
           onFocus={event => {
@@ -67,7 +74,10 @@ export function TextField({
             setContentHeight(event.nativeEvent.contentSize.height)
           }
           style={[
-            variant === 'reading' && styles.reading,
+            variant === 'reading' && [
+              styles.reading,
+              isNarrow && styles.narrowReading,
+            ],
             multiline && [styles.multiline, { minHeight }],
           ]}
         />
@@ -84,6 +94,7 @@ function createStyles({ spacing, text }: Theme) {
       fontFamily: text.readingLarge.fontFamily,
       fontSize: text.readingLarge.fontSize,
     },
+    narrowReading: { fontSize: text.reading.fontSize },
     multiline: {
       maxHeight: MAX_MULTILINE_HEIGHT,
       marginVertical: spacing.md,

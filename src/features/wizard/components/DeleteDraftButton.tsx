@@ -1,10 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../shared/components/Button';
 import { ConfirmSheet } from '../../../shared/components/ConfirmSheet';
 import { useServices } from '../../../shared/contexts';
 import { useAction } from '../../../shared/hooks/useAction';
+import { useSheet } from '../../../shared/hooks/useSheet';
 import { useToast } from '../../../shared/hooks/useToast';
 import { useDraft } from '../hooks/useDraft';
 import { useWizard } from '../hooks/useWizard';
@@ -15,7 +15,7 @@ export function DeleteDraftButton() {
   const { drafts } = useServices();
   const { reportId, closeWizard } = useWizard();
   const vehicleName = useDraft(({ document }) => document.vehicle.name);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { openSheet, sheetProps } = useSheet();
 
   const { runAction: deleteDraft } = useAction(async () => {
     await drafts.deleteDraft(reportId);
@@ -30,12 +30,11 @@ export function DeleteDraftButton() {
         tone="danger"
         icon="trash-can-outline"
         label={t('wizard.delete.action')}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={openSheet}
       />
       <ConfirmSheet
         destructive
-        visible={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
+        {...sheetProps}
         title={t('wizard.delete.title', { vehicleName })}
         message={t('wizard.delete.message')}
         confirmLabel={t('common.delete')}

@@ -1,10 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { Touchable } from '../../../shared/components/Touchable';
 import { ZoneMap } from '../../../shared/components/ZoneMap';
+import { useSheet } from '../../../shared/hooks/useSheet';
 import type { Theme } from '../../../shared/theme/theme';
 import { useThemedStyles } from '../../../shared/theme/ThemeProvider';
 import { useWizard } from '../hooks/useWizard';
@@ -24,7 +25,7 @@ export function ZoneHeader({ zone, onBack, children }: ZoneHeaderProps) {
   const styles = useThemedStyles(createStyles);
   const { closeWizard } = useWizard();
   const zones = useZones();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { openSheet, sheetProps } = useSheet();
 
   return (
     <>
@@ -39,7 +40,7 @@ export function ZoneHeader({ zone, onBack, children }: ZoneHeaderProps) {
         trailing={
           <Touchable
             aria-label={t('wizard.goToStep')}
-            onPress={() => setIsSheetOpen(true)}
+            onPress={openSheet}
             style={styles.map}
           >
             <ZoneMap
@@ -52,11 +53,7 @@ export function ZoneHeader({ zone, onBack, children }: ZoneHeaderProps) {
       >
         {children}
       </ScreenHeader>
-      <StepSheet
-        visible={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-        zones={zones}
-      />
+      <StepSheet {...sheetProps} zones={zones} />
     </>
   );
 }

@@ -10,7 +10,8 @@ import { useDraftField } from './useDraftField';
 
 export interface OdometerEntry {
   text: string;
-  isValid: boolean;
+  /** Null unless the text is a reading that the report accepts. */
+  validKm: number | null;
   isBelowCheckin: boolean;
   /** Null while further digits could still make the reading valid. */
   visibleError: string | null;
@@ -53,7 +54,7 @@ export function useOdometerEntry(): OdometerEntry {
 
   return {
     text,
-    isValid: odometerKm !== null && !isBelowCheckin,
+    validKm: isBelowCheckin ? null : odometerKm,
     isBelowCheckin,
     visibleError: getVisibleError(),
     changeText,

@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../../shared/components/Button';
 import { ConfirmSheet } from '../../../../shared/components/ConfirmSheet';
+import { useSheet } from '../../../../shared/hooks/useSheet';
 import { useStackNavigation } from '../../../../shared/hooks/useStackNavigation';
 
 /** Leads to the check-in, where an addendum corrects a mistyped reading. */
@@ -13,7 +13,7 @@ export function CorrectCheckinButton({
 }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { openSheet, sheetProps } = useSheet();
 
   return (
     <>
@@ -21,11 +21,10 @@ export function CorrectCheckinButton({
         compact
         variant="secondary"
         label={t('wizard.readings.correctCheckin')}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={openSheet}
       />
       <ConfirmSheet
-        visible={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
+        {...sheetProps}
         title={t('wizard.readings.correctCheckin')}
         message={t('wizard.readings.correctCheckinMessage')}
         confirmLabel={t('wizard.readings.openCheckin')}

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { fromWallTime, toLocalDate, toWallTime } from '../../../../domain/time';
@@ -7,6 +6,7 @@ import { DateTimeSheet } from '../../../../shared/components/DateTimeSheet';
 import { KeyValueRow } from '../../../../shared/components/KeyValueRow';
 import { useDeviceTime } from '../../../../shared/hooks/useDeviceTime';
 import { useLanguage } from '../../../../shared/hooks/useLanguage';
+import { useSheet } from '../../../../shared/hooks/useSheet';
 import { useDraft } from '../../hooks/useDraft';
 import { useDraftField } from '../../hooks/useDraftField';
 
@@ -18,7 +18,7 @@ export function DateTimeRow() {
     ({ document }) => document.utcOffsetMinutes,
   );
   const [startedAt, setStartedAt] = useDraftField('startedAt');
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { openSheet, sheetProps } = useSheet();
 
   return (
     <>
@@ -28,11 +28,10 @@ export function DateTimeRow() {
           language,
           utcOffsetMinutes,
         })}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={openSheet}
       />
       <DateTimeSheet
-        visible={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
+        {...sheetProps}
         title={t('wizard.readings.dateTime')}
         today={toLocalDate(getNow(), utcOffsetMinutes)}
         value={toWallTime(startedAt, utcOffsetMinutes)}

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatMoney } from '../../../../i18n/numberFormat';
@@ -7,6 +6,7 @@ import { KeyValueRow } from '../../../../shared/components/KeyValueRow';
 import { MoneyField } from '../../../../shared/components/MoneyField';
 import { Sheet } from '../../../../shared/components/Sheet';
 import { useLanguage } from '../../../../shared/hooks/useLanguage';
+import { useSheet } from '../../../../shared/hooks/useSheet';
 import { useDraft } from '../../hooks/useDraft';
 import { useDraftField } from '../../hooks/useDraftField';
 
@@ -15,21 +15,21 @@ export function DepositRow() {
   const language = useLanguage();
   const currency = useDraft(({ document }) => document.rental.currency);
   const [depositCents, setDepositCents] = useDraftField('depositCents');
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const closeSheet = () => setIsSheetOpen(false);
+  const { openSheet, sheetProps } = useSheet();
 
   return (
     <>
       <KeyValueRow
         label={t('domain.deposit')}
         value={formatMoney(depositCents, currency, language)}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={openSheet}
       />
       <Sheet
-        visible={isSheetOpen}
-        onClose={closeSheet}
+        {...sheetProps}
         title={t('domain.deposit')}
-        footer={<Button label={t('common.done')} onPress={closeSheet} />}
+        footer={
+          <Button label={t('common.done')} onPress={sheetProps.onClose} />
+        }
       >
         <MoneyField
           autoFocus
@@ -38,7 +38,7 @@ export function DepositRow() {
           currency={currency}
           cents={depositCents}
           onChangeCents={setDepositCents}
-          onSubmitEditing={closeSheet}
+          onSubmitEditing={sheetProps.onClose}
         />
       </Sheet>
     </>

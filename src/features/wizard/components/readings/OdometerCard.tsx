@@ -25,14 +25,14 @@ export function OdometerCard({ odometer }: { odometer: OdometerEntry }) {
   const styles = useThemedStyles(createStyles);
   const navigation = useStackNavigation();
   const { reportId } = useWizard();
-  const { checkin, lastReadingKm, distanceKm, photos, utcOffsetMinutes } =
-    useDraft(details => ({
+  const { checkin, lastReadingKm, photos, utcOffsetMinutes } = useDraft(
+    details => ({
       checkin: details.document.checkin,
       lastReadingKm: details.lastReadingKm,
-      distanceKm: details.comparison?.distanceKm ?? null,
       photos: details.document.photos.filter(({ kind }) => kind === 'odometer'),
       utcOffsetMinutes: details.document.utcOffsetMinutes,
-    }));
+    }),
+  );
   const correction = describeOdometerCorrection(checkin, {
     t,
     language,
@@ -45,9 +45,12 @@ export function OdometerCard({ odometer }: { odometer: OdometerEntry }) {
           value: formatKilometres(lastReadingKm, language),
         });
   const distance =
-    distanceKm !== null && distanceKm >= 0
+    checkin && odometer.validKm !== null
       ? t('wizard.readings.driven', {
-          distance: formatKilometres(distanceKm, language),
+          distance: formatKilometres(
+            odometer.validKm - checkin.odometerKm,
+            language,
+          ),
         })
       : undefined;
 
@@ -70,7 +73,7 @@ export function OdometerCard({ odometer }: { odometer: OdometerEntry }) {
         suffix="km"
         inputMode="numeric"
         autoComplete="off"
-        autoFocus={!odometer.isValid}
+        autoFocus={odometer.validKm === null}
         maxLength={MAX_IDENTIFIER_LENGTH}
         value={odometer.text}
         onChangeText={odometer.changeText}
@@ -100,6 +103,6 @@ export function OdometerCard({ odometer }: { odometer: OdometerEntry }) {
 
 function createStyles({ radius }: Theme) {
   return StyleSheet.create({
-    cameraButton: { width: 64, height: 66, borderRadius: radius.field },
+    cameraButton: { width: 52, height: 66, borderRadius: radius.field },
   });
 }

@@ -28,7 +28,7 @@ export function ReadingsStep() {
   useBackAction(step.isFromReview ? () => openStep(REVIEW_STEP) : undefined);
 
   function submitReadings() {
-    if (odometer.isValid) {
+    if (odometer.validKm !== null) {
       openStep(nextStep);
     } else {
       odometer.revealError();

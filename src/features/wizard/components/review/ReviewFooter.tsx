@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { findOdometerWarning } from '../../../../domain/signingRules';
 import { Notice } from '../../../../shared/components/Notice';
+import { useSheet } from '../../../../shared/hooks/useSheet';
 import { useStackNavigation } from '../../../../shared/hooks/useStackNavigation';
 import type { Blocker } from '../../hooks/useBlockers';
 import { useDraft } from '../../hooks/useDraft';
@@ -23,7 +24,7 @@ export function ReviewFooter({ blockers, onBlocked }: ReviewFooterProps) {
   const { reportId, openStep } = useWizard();
   const lastZone = useZones().at(-1);
   const [wasSignPressed, setWasSignPressed] = useState(false);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { openSheet, sheetProps } = useSheet();
   const warning = useDraft(
     ({ document: { type, odometerKm }, lastReadingKm }) => {
       if (odometerKm === null || lastReadingKm === null) {
@@ -44,7 +45,7 @@ export function ReviewFooter({ blockers, onBlocked }: ReviewFooterProps) {
     if (firstBlocker) {
       onBlocked();
     } else if (warning) {
-      setIsSheetOpen(true);
+      openSheet();
     } else {
       openSigning();
     }
@@ -77,8 +78,7 @@ export function ReviewFooter({ blockers, onBlocked }: ReviewFooterProps) {
       {warning && (
         <OdometerWarningSheet
           {...warning}
-          visible={isSheetOpen}
-          onClose={() => setIsSheetOpen(false)}
+          {...sheetProps}
           onConfirm={openSigning}
         />
       )}

@@ -2,6 +2,7 @@ import {
   applyEquipmentQuantity,
   applyEquipmentState,
   applyZoneOutcome,
+  getZoneConfirmation,
 } from '../../src/domain/entryEdits';
 import {
   buildEquipmentEntry,
@@ -49,4 +50,27 @@ it('keeps an item damaged when its count changes', () => {
   expect(
     applyEquipmentQuantity(buildEquipmentEntry({ state: 'damaged' }), 1).state,
   ).toBe('damaged');
+});
+
+describe('getZoneConfirmation', () => {
+  const missing = { state: 'missing', qty: 0 } as const;
+
+  it('is unchanged for an item that was already missing', () => {
+    const item = buildEquipmentEntry({ ...missing, previous: missing });
+
+    expect(getZoneConfirmation(buildZoneEntry(), [item])).toBe('unchanged');
+  });
+
+  it('is edited for a newly missing item beside known damage', () => {
+    const entry = buildZoneEntry({ condition: 'damaged', knownDamage });
+    const item = buildEquipmentEntry({ ...missing, previous: null });
+
+    expect(getZoneConfirmation(entry, [item])).toBe('edited');
+  });
+
+  it('is edited for a repaired zone', () => {
+    const entry = buildZoneEntry({ condition: 'ok', knownDamage });
+
+    expect(getZoneConfirmation(entry, [])).toBe('edited');
+  });
 });

@@ -1,0 +1,20 @@
+import { closeApp, renderApp } from '../../test/renderApp';
+import { FIRST_PAGE, readPdfText } from '../../test/scenarios';
+import {
+  completeCheckinOnScreen,
+  createRentalPhone,
+} from '../../test/wizardScreens';
+
+it('prints "location not recorded" when the permission is denied', async () => {
+  const { phone } = await createRentalPhone();
+  phone.adapters.locationProvider.coordinates = null;
+  await renderApp(phone);
+
+  await completeCheckinOnScreen(phone);
+
+  await closeApp(phone);
+  const [report] = await phone.services.reports.searchReports({}, FIRST_PAGE);
+  expect(
+    await readPdfText(phone, { kind: 'report', id: report!.id }),
+  ).toContain('location not recorded');
+});

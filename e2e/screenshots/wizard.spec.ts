@@ -1,0 +1,149 @@
+import type { Page } from '@playwright/test';
+
+import { describeInLanguages, expect, test } from '../support/fixtures';
+
+function getButton(page: Page, name: string) {
+  return page.getByRole('button', { name }).first();
+}
+
+function pressButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+describeInLanguages(() => {
+  test('check-out', async ({ phone, t }) => {
+    const { page } = phone;
+    await phone.signIn();
+    await phone.seed(async seeder => {
+      seeder.setTime('2027-06-05T10:00:00+02:00');
+      const rentalId = await seeder.addRental();
+      await seeder.addReport(rentalId, 'checkin', {
+        damageNotes: { leftSide: 'Scuffed mirror cover' },
+      });
+      seeder.setTime('2027-06-12T09:20:00+02:00');
+      await seeder.addDraft(rentalId, 'checkout', {
+        odometerKm: null,
+        inspectedZoneCount: 3,
+      });
+    });
+    await phone.setConditions({ isVanScratched: true });
+    await getButton(page, 'Horizon 600').click();
+    const odometer = page.getByRole('textbox', { name: t('domain.odometer') });
+    await odometer.fill('44900');
+    await phone.captureScreen('wizard-readings-error');
+    await odometer.fill('45620');
+    await phone.captureScreen('wizard-readings');
+
+    await pressButton(page, t('wizard.readings.start'));
+    await pressButton(page, t('wizard.confirm.ok'));
+    await expect(getButton(page, t('wizard.confirm.unchanged'))).toBeVisible();
+    await phone.captureScreen('wizard-camera-known-damage');
+    await getButton(page, t('wizard.camera.details')).click();
+    await phone.captureScreen('wizard-details-known-damage');
+    await pressButton(page, t('wizard.goToStep'));
+    await phone.captureScreen('wizard-steps');
+
+    await getButton(page, t('domain.zone.rear')).click();
+    await pressButton(page, t('wizard.camera.takePhoto'));
+    await phone.captureScreen('wizard-camera');
+    await pressButton(page, t('wizard.camera.takePhoto'));
+    await pressButton(page, t('wizard.camera.showOverlay'));
+    await phone.captureScreen('wizard-camera-overlay');
+    await pressButton(page, t('wizard.camera.damage'));
+    await page
+      .getByRole('textbox', { name: t('wizard.details.note') })
+      .fill('Scratch on the right door, about 12 cm, through the paint.');
+    await phone.captureScreen('wizard-details');
+    await getButton(page, 'Levelling ramps').click();
+    await page
+      .getByRole('radio', { name: t('domain.equipmentState.missing') })
+      .click();
+    await getButton(
+      page,
+      t('wizard.addPhotoOf', { name: 'Levelling ramps' }),
+    ).scrollIntoViewIfNeeded();
+    await phone.captureScreen('wizard-details-equipment');
+
+    await phone.setConditions({ isOffline: true });
+    await pressButton(page, t('wizard.goToStep'));
+    await getButton(page, t('domain.zone.interiorCab')).click();
+    for (const region of ['interiorCab', 'livingArea', 'tyres'] as const) {
+      await expect(
+        page.getByRole('heading', { name: t(`domain.zone.${region}`) }),
+      ).toBeVisible();
+      await pressButton(page, t('wizard.camera.takePhoto'));
+      await pressButton(page, t('wizard.confirm.ok'));
+    }
+    await pressButton(page, t('wizard.review.sign'));
+    await phone.captureScreen('wizard-review');
+    await getButton(page, t('wizard.delete.action')).scrollIntoViewIfNeeded();
+    await phone.captureScreen('wizard-review-zones');
+    await getButton(page, t('domain.remarks')).click();
+    await phone.captureScreen('wizard-remarks');
+  });
+
+  test('check-in with long names and refused permissions', async ({
+    phone,
+    t,
+  }) => {
+    const { page } = phone;
+    await phone.signIn();
+    await phone.setConditions({ isLocationDenied: true });
+    await phone.seed(async seeder => {
+      const vehicleId = await seeder.addVehicle({
+        name: 'Grand California Adventure Edition 680',
+        fuelType: 'electric',
+        levelKinds: ['freshWater', 'gas', 'insideCleanliness'],
+        equipment: {
+          front: {
+            'Thermal windscreen cover with suction cups and storage bag': 1,
+            'Snow chains': 2,
+            'Charging cable': 1,
+            'Towing eye': 1,
+            'Wheel chocks': 4,
+          },
+        },
+      });
+      const rentalId = await seeder.addRental({ vehicleId });
+      await seeder.addDraft(rentalId, 'checkin', {
+        odometerKm: 452_000,
+        damageNotes: { roof: '' },
+      });
+    });
+    await getButton(page, 'Grand California').click();
+    await pressButton(page, t('wizard.review.sign'));
+    await phone.captureScreen('wizard-odometer-warning');
+
+    await pressButton(page, t('wizard.odometerWarning.correct'));
+    await pressButton(page, t('wizard.readings.addDashboardPhoto'));
+    await pressButton(page, t('wizard.camera.takePhoto'));
+    await expect(
+      getButton(page, t('wizard.camera.markOrRemove')),
+    ).toBeVisible();
+    await phone.captureScreen('wizard-dashboard-camera');
+    await pressButton(page, t('common.done'));
+    await phone.captureScreen('wizard-readings-electric');
+    await pressButton(page, t('common.retry'));
+    await getButton(page, t('wizard.delete.action')).scrollIntoViewIfNeeded();
+    await phone.captureScreen('wizard-readings-levels');
+    await getButton(page, t('domain.deposit')).click();
+    await phone.captureScreen('wizard-deposit');
+    await pressButton(page, t('common.done'));
+    await pressButton(page, t('wizard.delete.action'));
+    await phone.captureScreen('wizard-delete');
+    await pressButton(page, t('common.cancel'));
+
+    await pressButton(page, t('wizard.backToReview'));
+    const front = t('domain.zone.front');
+    for (const [name, conditions] of [
+      ['wizard-storage-full', { isStorageFull: true }],
+      ['wizard-camera-denied', { isStorageFull: false, isCameraDenied: true }],
+    ] as const) {
+      await phone.setConditions(conditions);
+      await getButton(page, front).click();
+      await pressButton(page, t('wizard.addPhotoOf', { name: front }));
+      await phone.captureScreen(name);
+      await pressButton(page, t('common.back'));
+    }
+  });
+});

@@ -3,12 +3,15 @@ import {
   type DisposableBackend,
 } from '../../dev/server/disposableBackend';
 import { describeAccountContract } from '../../test/contracts/accountContract';
-import type { ContractServer } from '../../test/contracts/contractServer';
+import {
+  connectToInMemoryServer,
+  type ContractServer,
+} from '../../test/contracts/contractServer';
 import { describeFileContract } from '../../test/contracts/fileContract';
 import { createNodeTransport } from '../../test/contracts/nodeTransport';
 import { describeSyncContract } from '../../test/contracts/syncContract';
 import { createFakeAdapters } from '../../test/fakes/createFakeAdapters';
-import { TestPhone } from '../../test/testPhone';
+import { InMemoryServer } from '../../test/fakes/server/inMemoryServer';
 
 function describeContract(server: ContractServer) {
   describeAccountContract(server);
@@ -17,15 +20,7 @@ function describeContract(server: ContractServer) {
 }
 
 describe('the in-memory server', () => {
-  const { adapters, server } = new TestPhone();
-
-  describeContract({
-    adapters,
-    async receiveCode(_email, requestCode) {
-      await requestCode();
-      return server.getLastMailedCode();
-    },
-  });
+  describeContract(connectToInMemoryServer(new InMemoryServer()));
 });
 
 describe('the FastAPI server', () => {

@@ -6,6 +6,8 @@ import { createAuthoriser } from '../../src/api/authoriser';
 import type { PushOp } from '../../src/api/syncApi';
 import type { Entity, SyncedRecord } from '../../src/domain/entities/records';
 import type { FakeAdapters } from '../fakes/createFakeAdapters';
+import type { InMemoryServer } from '../fakes/server/inMemoryServer';
+import { TestPhone } from '../testPhone';
 
 export interface ContractServer {
   /** Adapters whose transport and API address reach the server. */
@@ -15,6 +17,18 @@ export interface ContractServer {
     email: string,
     requestCode: () => Promise<unknown>,
   ): Promise<string>;
+}
+
+export function connectToInMemoryServer(
+  server: InMemoryServer,
+): ContractServer {
+  return {
+    adapters: new TestPhone({ server }).adapters,
+    async receiveCode(_email, sendRequest) {
+      await sendRequest();
+      return server.getLastMailedCode();
+    },
+  };
 }
 
 function createEmail() {

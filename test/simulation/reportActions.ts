@@ -1,4 +1,9 @@
 import {
+  connectToInMemoryServer,
+  signInDevice,
+} from '../contracts/contractServer';
+import { buildDraftReport } from '../factories/reports';
+import {
   addZonePhoto,
   buildSignatureInput,
   getDocument,
@@ -91,6 +96,24 @@ export const REPORT_ACTIONS = {
       kind: 'report',
       id: await pickReportId(context, { isSigned: true }),
     }),
+
+  /** Only a cloned installation can send an unsigned version that is later than the signed one. */
+  async pushLaterTombstone({ world, phone, choice }) {
+    const reports = world.signedRecords.filter(record => 'type' in record);
+    const { id, rentalId } = pickItem(reports, choice);
+    const updatedAt = '2099-01-01T00:00:00.000Z';
+    const tombstone = buildDraftReport({
+      id,
+      rentalId,
+      updatedAt,
+      deleted: true,
+    });
+    const clone = await signInDevice(
+      connectToInMemoryServer(world.server),
+      phone.email,
+    );
+    await Promise.allSettled([clone.pushRecord('report', tombstone)]);
+  },
 
   async signAddendum(context) {
     const { addenda } = context.phone.services;

@@ -24,6 +24,7 @@ const ACTION_WEIGHTS: Partial<Record<ActionName, number>> = {
   signAndFinaliseReport: 4,
   continueDraft: 2,
   deleteDraft: 2,
+  pushLaterTombstone: 3,
   createRental: 3,
   disconnect: 4,
   reconnect: 6,

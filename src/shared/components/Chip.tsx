@@ -6,11 +6,18 @@ import type { IconName } from './Icon';
 import { Pill } from './Pill';
 import { Touchable } from './Touchable';
 
+const VARIANT_ROLES = {
+  selectable: 'checkbox',
+  choice: 'radio',
+  dropdown: 'button',
+  action: 'button',
+} as const;
+
 interface ChipProps {
   label: string;
   onPress: () => void;
-  /** `selectable` is a checkbox, `dropdown` opens a sheet, and `action` is a pressable pill. */
-  variant?: 'selectable' | 'dropdown' | 'action';
+  /** `selectable` is a checkbox, `choice` a radio button, `dropdown` opens a sheet, and `action` is a pressable pill. */
+  variant?: keyof typeof VARIANT_ROLES;
   selected?: boolean;
   /** The colour while `selected`. An `action` chip always has it. */
   tone?: Tone;
@@ -30,12 +37,13 @@ export function Chip({
   accessibilityLabel = label,
 }: ChipProps) {
   const styles = useThemedStyles(createStyles);
-  const isCheckbox = variant === 'selectable';
+  const role = VARIANT_ROLES[variant];
+  const isCheckable = role !== 'button';
 
   return (
     <Touchable
-      role={isCheckbox ? 'checkbox' : 'button'}
-      aria-checked={isCheckbox ? selected : undefined}
+      role={role}
+      aria-checked={isCheckable ? selected : undefined}
       aria-label={accessibilityLabel}
       disabled={disabled}
       onPress={() => onPress()}
@@ -44,7 +52,7 @@ export function Chip({
       <Pill
         label={label}
         tone={selected || variant === 'action' ? tone : 'neutral'}
-        icon={isCheckbox && selected ? 'check' : icon}
+        icon={isCheckable && selected ? 'check' : icon}
         trailingIcon={variant === 'dropdown' ? 'chevron-down' : undefined}
         style={variant === 'dropdown' && styles.dropdown}
       />

@@ -1,16 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dimensions, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { Notice } from '../components/Notice';
 import { useAdapters } from '../contexts';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { lightTheme } from '../theme/theme';
 import { ThemeProvider } from '../theme/ThemeProvider';
 import type { SignatureControl } from './useSignature';
 
-const PAD_WINDOW_HEIGHT_FRACTION = 0.18;
+const PAD_HEIGHT = 140;
+const NARROW_PAD_HEIGHT = 104;
 
 interface SignatureCardProps extends SignatureControl {
   signerName: string;
@@ -29,10 +31,7 @@ export function SignatureCard({
   const { t } = useTranslation();
   const { SignaturePad } = useAdapters();
   const [hasStrokes, setHasStrokes] = useState(false);
-  // Read once, because the keyboard can resize the window.
-  const [padHeight] = useState(() =>
-    Math.round(Dimensions.get('window').height * PAD_WINDOW_HEIGHT_FRACTION),
-  );
+  const padHeight = useIsNarrowWindow() ? NARROW_PAD_HEIGHT : PAD_HEIGHT;
 
   function handleStrokeStart() {
     setHasStrokes(true);

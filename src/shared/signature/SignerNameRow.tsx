@@ -1,9 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CardList } from '../components/CardList';
 import { Icon } from '../components/Icon';
 import { ListRow } from '../components/ListRow';
+import { useSheet } from '../hooks/useSheet';
 import { SignerNameSheet } from './SignerNameSheet';
 
 interface SignerNameRowProps {
@@ -19,7 +19,7 @@ export function SignerNameRow({
   onChange,
 }: SignerNameRowProps) {
   const { t } = useTranslation();
-  const [isEditing, setIsEditing] = useState(false);
+  const { openSheet, sheetProps } = useSheet();
 
   return (
     <>
@@ -32,13 +32,13 @@ export function SignerNameRow({
             name: signerName,
           })}
           trailing={<Icon name="pencil-outline" tone="primary" />}
-          onPress={() => setIsEditing(true)}
+          onPress={openSheet}
         />
       </CardList>
       <SignerNameSheet
-        visible={isEditing}
+        {...sheetProps}
         signerName={signerName}
-        onClose={() => setIsEditing(false)}
+
         onSave={onChange}
       />
     </>

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -12,6 +11,7 @@ import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { useServices } from '../../../shared/contexts';
 import { useAction } from '../../../shared/hooks/useAction';
+import { useSheet } from '../../../shared/hooks/useSheet';
 import { useStackNavigation } from '../../../shared/hooks/useStackNavigation';
 import type { Theme } from '../../../shared/theme/theme';
 import { useThemedStyles } from '../../../shared/theme/ThemeProvider';
@@ -37,7 +37,7 @@ export function AnnotationEditor({
   const { photos } = useServices();
   const { annotations, brush, setBrush, addStroke, undoStroke, ensureSaved } =
     useAnnotations(owner, photo);
-  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+  const { openSheet, sheetProps } = useSheet();
 
   const { runAction: finishEditing } = useAction(async () => {
     await ensureSaved();
@@ -69,10 +69,10 @@ export function AnnotationEditor({
       footer={
         <ButtonRow>
           <IconButton
-            icon="trash-can-outline"
+            icon="delete-outline"
             tone="danger"
             accessibilityLabel={t('photos.removal.action')}
-            onPress={() => setIsConfirmingRemoval(true)}
+            onPress={openSheet}
             style={styles.removeButton}
           />
           <Button label={t('common.done')} onPress={finishEditing} />
@@ -93,11 +93,11 @@ export function AnnotationEditor({
       <BrushPicker brush={brush} onChange={setBrush} />
       <ConfirmSheet
         destructive
-        visible={isConfirmingRemoval}
+        {...sheetProps}
         title={t('photos.removal.title')}
         message={t('photos.removal.message')}
         confirmLabel={t('common.remove')}
-        onClose={() => setIsConfirmingRemoval(false)}
+
         onConfirm={removePhoto}
       />
     </Screen>

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { MANUAL_CHARGE_KINDS } from '../../../domain/entities/reportEntries';
+import { CardList } from '../../../shared/components/CardList';
 import { Chip } from '../../../shared/components/Chip';
 import { ChipRow } from '../../../shared/components/ChipRow';
 import { FormMoneyField } from '../../../shared/components/FormMoneyField';
 import { FormTextField } from '../../../shared/components/FormTextField';
-import { CardList } from '../../../shared/components/CardList';
 import { SwitchRow } from '../../../shared/components/SwitchRow';
 import type { useChargeForm } from '../hooks/useChargeForm';
 
@@ -22,16 +23,19 @@ export function ChargeFields({ form, currency, isNewLine }: ChargeFieldsProps) {
   return (
     <>
       {MANUAL_CHARGE_KINDS.some(kind => kind === kindField.value) && (
-        <ChipRow>
-          {MANUAL_CHARGE_KINDS.map(kind => (
-            <Chip
-              key={kind}
-              label={t(`domain.chargeKind.${kind}`)}
-              selected={kind === kindField.value}
-              onPress={() => kindField.onChange(kind)}
-            />
-          ))}
-        </ChipRow>
+        <View role="radiogroup" aria-label={t('settlement.form.kind')}>
+          <ChipRow>
+            {MANUAL_CHARGE_KINDS.map(kind => (
+              <Chip
+                key={kind}
+                variant="choice"
+                label={t(`domain.chargeKind.${kind}`)}
+                selected={kind === kindField.value}
+                onPress={() => kindField.onChange(kind)}
+              />
+            ))}
+          </ChipRow>
+        </View>
       )}
       {!estimateField.value && (
         <FormMoneyField

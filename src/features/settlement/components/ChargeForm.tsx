@@ -1,19 +1,14 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { listRestorableCharges } from '../../../domain/chargeSuggestions';
 import type { ReportDocument } from '../../../domain/entities/report';
 import { describeCharge, describeChargeDetail } from '../../../i18n/domainText';
 import type { ChargeInput } from '../../../services/reports/inspectionService';
-import { Button } from '../../../shared/components/Button';
 import { CardList } from '../../../shared/components/CardList';
-import { ConfirmSheet } from '../../../shared/components/ConfirmSheet';
-import { DiscardSheet } from '../../../shared/components/DiscardSheet';
+import { DestructiveRow } from '../../../shared/components/DestructiveRow';
 import { ListRow } from '../../../shared/components/ListRow';
-import { Screen } from '../../../shared/components/Screen';
-import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { FormScreen } from '../../../shared/forms/FormScreen';
 import { useLanguage } from '../../../shared/hooks/useLanguage';
-import { useStackNavigation } from '../../../shared/hooks/useStackNavigation';
 import { useChargeForm } from '../hooks/useChargeForm';
 import { ChargeFields } from './ChargeFields';
 
@@ -25,9 +20,7 @@ interface ChargeFormProps {
 export function ChargeForm({ document, charge }: ChargeFormProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const navigation = useStackNavigation();
   const form = useChargeForm(document.reportId, charge);
-  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const { currency } = document.rental;
   const line = document.charges.find(({ id }) => id === charge.id);
   const restorable = listRestorableCharges(document).find(
@@ -35,22 +28,15 @@ export function ChargeForm({ document, charge }: ChargeFormProps) {
   );
 
   return (
-    <Screen
-      layout="form"
-      header={
-        <ScreenHeader
-          title={line ? t('settlement.editCharge') : t('settlement.addCharge')}
-          subtitle={line && describeCharge(line, currency, language)}
-          onClose={navigation.goBack}
-        />
+    <FormScreen
+      title={line ? t('settlement.editCharge') : t('settlement.addCharge')}
+      subtitle={
+        line
+          ? describeCharge(line, currency, language)
+          : t(`domain.chargeKind.${form.kindField.value}`)
       }
-      footer={
-        <Button
-          label={t('common.save')}
-          busy={form.isSaving}
-          onPress={form.saveCharge}
-        />
-      }
+      submitLabel={t('common.save')}
+      submission={form.submission}
     >
       <ChargeFields form={form} currency={currency} isNewLine={!line} />
       {line && (
@@ -68,24 +54,17 @@ export function ChargeForm({ document, charge }: ChargeFormProps) {
               onPress={() => form.restoreCharge(restorable.kind)}
             />
           )}
-          <ListRow
-            icon="trash-can-outline"
-            tone="danger"
-            title={t('settlement.form.remove')}
-            onPress={() => setIsConfirmingRemoval(true)}
+          <DestructiveRow
+            label={t('settlement.form.remove')}
+            confirmation={{
+              title: t('settlement.form.removeTitle'),
+              message: describeCharge(line, currency, language),
+              confirmLabel: t('common.remove'),
+            }}
+            onConfirm={() => form.removeCharge(line.id)}
           />
         </CardList>
       )}
-      <ConfirmSheet
-        destructive
-        visible={isConfirmingRemoval}
-        title={t('settlement.form.removeTitle')}
-        message={line && describeCharge(line, currency, language)}
-        confirmLabel={t('common.remove')}
-        onClose={() => setIsConfirmingRemoval(false)}
-        onConfirm={form.removeCharge}
-      />
-      <DiscardSheet {...form.discardSheetProps} />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -1,23 +1,19 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import type { ProposedChargeKind } from '../../../domain/entities/reportEntries';
 import { chargeFormSchema } from '../../../domain/forms/chargeForm';
 import type { ChargeInput } from '../../../services/reports/inspectionService';
-import { useAdapters, useServices } from '../../../shared/contexts';
+import { useServices } from '../../../shared/contexts';
+import { useFormSubmission } from '../../../shared/forms/useFormSubmission';
 import { useAction } from '../../../shared/hooks/useAction';
-import { useDiscardGuard } from '../../../shared/hooks/useDiscardGuard';
-import { useStackNavigation } from '../../../shared/hooks/useStackNavigation';
 
 /** Each action closes the form once its change is stored. */
 export function useChargeForm(reportId: string, charge: ChargeInput) {
+  const { t } = useTranslation();
   const { inspection } = useServices();
-  const { random } = useAdapters();
-  // One id for the life of the form, so that a repeated save adds one line.
-  const [chargeId] = useState(() => charge.id ?? random.createUuid());
-  const navigation = useStackNavigation();
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(chargeFormSchema),
     defaultValues: {
       kind: charge.kind,
@@ -26,14 +22,20 @@ export function useChargeForm(reportId: string, charge: ChargeInput) {
       isEstimate: charge.amountCents === null,
     },
   });
-  const { allowLeaving, discardSheetProps } = useDiscardGuard(
-    formState.isDirty,
-  );
-  const { runAction: commitChange, isRunning } = useAction(
-    async (storeChange: () => Promise<void>) => {
-      await storeChange();
-      allowLeaving();
-      navigation.goBack();
+  const { control } = form;
+  const submission = useFormSubmission(form, {
+    async saveInput(values) {
+      // Storing an untouched distance or fuel line would stop it following the readings.
+      if (form.formState.isDirty) {
+        await inspection.saveCharge(reportId, { ...values, id: charge.id });
+      }
+    },
+    savedMessage: t('settlement.form.saved'),
+  });
+  const { runAction: restoreCharge } = useAction(
+    async (kind: ProposedChargeKind) => {
+      await inspection.restoreProposedCharge(reportId, kind);
+      submission.closeForm(t('settlement.form.saved'));
     },
   );
 
@@ -41,16 +43,11 @@ export function useChargeForm(reportId: string, charge: ChargeInput) {
     control,
     kindField: useController({ control, name: 'kind' }).field,
     estimateField: useController({ control, name: 'isEstimate' }).field,
-    discardSheetProps,
-    isSaving: isRunning,
-    saveCharge: handleSubmit(values =>
-      commitChange(() =>
-        inspection.saveCharge(reportId, { ...values, id: chargeId }),
-      ),
-    ),
-    removeCharge: () =>
-      commitChange(() => inspection.removeCharge(reportId, chargeId)),
-    restoreCharge: (kind: ProposedChargeKind) =>
-      commitChange(() => inspection.restoreProposedCharge(reportId, kind)),
+    submission,
+    restoreCharge,
+    async removeCharge(chargeId: string) {
+      await inspection.removeCharge(reportId, chargeId);
+      submission.closeForm(t('settlement.form.removed'));
+    },
   };
 }

@@ -15,7 +15,7 @@ import { ZoneSummaryRow } from './ZoneSummaryRow';
 
 interface CheckinSummaryProps {
   document: ReportDocument;
-  /** Shown under the findings. */
+  /** Shown last. */
   children: ReactNode;
 }
 
@@ -64,11 +64,11 @@ export function CheckinSummary({ document, children }: CheckinSummaryProps) {
         )}
         <FullReportRow reportId={document.reportId} />
       </CardList>
-      {children}
       <ValueCard
         title={t('pdf.rates.title')}
         lines={listAgreedRates(document.rental, context)}
       />
+      {children}
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ReportDocument } from '../../../domain/entities/report';
@@ -8,13 +7,13 @@ import { ListRow } from '../../../shared/components/ListRow';
 import { Sheet } from '../../../shared/components/Sheet';
 import { useServices } from '../../../shared/contexts';
 import { AutosaveTextField } from '../../../shared/forms/AutosaveTextField';
+import { useSheet } from '../../../shared/hooks/useSheet';
 
 export function CommentRow({ document }: { document: ReportDocument }) {
   const { t } = useTranslation();
   const { inspection } = useServices();
-  const [isEditing, setIsEditing] = useState(false);
+  const { openSheet, sheetProps } = useSheet();
   const comment = document.renterComment.trim();
-  const closeSheet = () => setIsEditing(false);
 
   return (
     <>
@@ -23,13 +22,14 @@ export function CommentRow({ document }: { document: ReportDocument }) {
         icon="comment-text-outline"
         title={comment ? t('signing.comment.label') : t('signing.comment.add')}
         subtitle={comment}
-        onPress={() => setIsEditing(true)}
+        onPress={openSheet}
       />
       <Sheet
-        visible={isEditing}
+        {...sheetProps}
         title={t('signing.comment.title')}
-        footer={<Button label={t('common.done')} onPress={closeSheet} />}
-        onClose={closeSheet}
+        footer={
+          <Button label={t('common.done')} onPress={sheetProps.onClose} />
+        }
       >
         <AutosaveTextField
           autoFocus

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LANGUAGE_NAMES } from '../../../i18n';
@@ -6,6 +5,7 @@ import { Chip } from '../../../shared/components/Chip';
 import { useServices } from '../../../shared/contexts';
 import { useAction } from '../../../shared/hooks/useAction';
 import { useLanguage } from '../../../shared/hooks/useLanguage';
+import { useSheet } from '../../../shared/hooks/useSheet';
 import { LanguageSheet } from '../../../shared/pickers/LanguageSheet';
 
 /** Changes the language of the report, and with it that of the renter's step. */
@@ -14,7 +14,7 @@ export function LanguageChip({ reportId }: { reportId: string }) {
   const currentLanguage = useLanguage();
   const { inspection } = useServices();
   const { runAction: updateFields } = useAction(inspection.updateFields);
-  const [isChoosing, setIsChoosing] = useState(false);
+  const { openSheet, sheetProps } = useSheet();
 
   return (
     <>
@@ -25,13 +25,13 @@ export function LanguageChip({ reportId }: { reportId: string }) {
         accessibilityLabel={t('signing.renter.changeLanguage', {
           language: LANGUAGE_NAMES[currentLanguage],
         })}
-        onPress={() => setIsChoosing(true)}
+        onPress={openSheet}
       />
       <LanguageSheet
-        visible={isChoosing}
+        {...sheetProps}
         title={t('signing.renter.languageTitle')}
         value={currentLanguage}
-        onClose={() => setIsChoosing(false)}
+
         onSelect={language => updateFields(reportId, { language })}
       />
     </>

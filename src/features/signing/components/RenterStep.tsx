@@ -4,6 +4,7 @@ import type { ReportDetails } from '../../../services/reports/reportService';
 import { CardList } from '../../../shared/components/CardList';
 import { ListRow } from '../../../shared/components/ListRow';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { useIsNarrowWindow } from '../../../shared/hooks/useIsNarrowWindow';
 import { useStackNavigation } from '../../../shared/hooks/useStackNavigation';
 import { CommentRow } from './CommentRow';
 import { LanguageChip } from './LanguageChip';
@@ -23,6 +24,7 @@ export function RenterStep({
 }: RenterStepProps) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const isNarrow = useIsNarrowWindow();
   const { document } = details;
   const name = document.renter.fullName;
 
@@ -31,7 +33,9 @@ export function RenterStep({
       header={
         <ScreenHeader
           title={t('signing.renter.title')}
-          subtitle={t('signing.renter.subtitle', { name })}
+          subtitle={
+            isNarrow ? undefined : t('signing.renter.subtitle', { name })
+          }
           onBack={navigation.goBack}
           trailing={<LanguageChip reportId={document.reportId} />}
         />

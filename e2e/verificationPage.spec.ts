@@ -1,6 +1,8 @@
 import { createHash } from 'node:crypto';
 import AxeBuilder from '@axe-core/playwright';
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test } from '@playwright/test';
+
+import { verifyPdf } from './support/verificationPage';
 
 const PDF = Buffer.from('%PDF-1.7 check-in');
 const LOOKUP_URL = '**/verify/lookup';
@@ -10,21 +12,10 @@ const MATCH = {
   issuerEmail: 'hello@alpine-vans.example',
 };
 
-async function checkPdf(page: Page): Promise<void> {
-  await page.goto(`${process.env.API_URL}/verify?language=en`);
-  await page
-    .getByLabel('Choose a PDF')
-    .setInputFiles({
-      name: 'check-in.pdf',
-      mimeType: 'application/pdf',
-      buffer: PDF,
-    });
-}
-
 test('sends only the hash of the file', async ({ page }) => {
   const request = page.waitForRequest(LOOKUP_URL);
 
-  await checkPdf(page);
+  await verifyPdf(page, PDF);
 
   expect((await request).postDataJSON()).toEqual({
     sha256: createHash('sha256').update(PDF).digest('hex'),
@@ -32,7 +23,7 @@ test('sends only the hash of the file', async ({ page }) => {
 });
 
 test('reports no match for an unknown file', async ({ page }) => {
-  await checkPdf(page);
+  await verifyPdf(page, PDF);
 
   await expect(page.getByRole('status')).toContainText('No match');
 });
@@ -42,7 +33,7 @@ test('shows the issuer, time and fingerprint of a match', async ({ page }) => {
     route.fulfill({ json: { match: MATCH } }),
   );
 
-  await checkPdf(page);
+  await verifyPdf(page, PDF);
 
   await expect(page.getByRole('definition')).toHaveText([
     MATCH.issuerEmail,
@@ -54,13 +45,13 @@ test('shows the issuer, time and fingerprint of a match', async ({ page }) => {
 test('does not report a rate-limited check as no match', async ({ page }) => {
   await page.route(LOOKUP_URL, route => route.fulfill({ status: 429 }));
 
-  await checkPdf(page);
+  await verifyPdf(page, PDF);
 
   await expect(page.getByRole('status')).toContainText('Too many checks');
 });
 
 test('has no accessibility violation', async ({ page }) => {
-  await checkPdf(page);
+  await verifyPdf(page, PDF);
   await page.getByRole('heading', { name: /^No match/ }).waitFor();
 
   const { violations } = await new AxeBuilder({ page }).analyze();

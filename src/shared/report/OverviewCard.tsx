@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ReportDocument } from '../../domain/entities/report';
 import { summariseZones } from '../../domain/summaries';
-import { joinParts } from '../../domain/text';
 import { formatTimestamp } from '../../i18n/dateFormat';
 import { translateZoneName } from '../../i18n/domainText';
 import { AppText } from '../components/AppText';
@@ -31,11 +30,9 @@ export function OverviewCard({ document }: { document: ReportDocument }) {
         <CardHeading title={vehicle.name}>
           <Plate plate={vehicle.plate} />
         </CardHeading>
+        <AppText variant="secondary">{renter.fullName}</AppText>
         <AppText variant="secondary">
-          {joinParts([
-            renter.fullName,
-            formatTimestamp(startedAt, 'shortDateTime', context),
-          ])}
+          {formatTimestamp(startedAt, 'dateTime', context)}
         </AppText>
       </View>
       <ZoneMap zones={zones} />

@@ -9,14 +9,25 @@ import type { Theme } from '../theme/theme';
 import { useThemedStyles } from '../theme/ThemeProvider';
 import { PhotoButton, type PhotoCollection } from './PhotoButton';
 
-const COLUMN_COUNT = 3;
+const MAX_COLUMN_COUNT = 3;
+
+interface PhotoRowProps extends PhotoCollection {
+  minColumnCount?: number;
+}
 
 /** Loads only the first photos, because each thumbnail on another phone downloads an original. */
-export function PhotoRow(collection: PhotoCollection) {
+export function PhotoRow({
+  minColumnCount = MAX_COLUMN_COUNT,
+  ...collection
+}: PhotoRowProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const styles = useThemedStyles(createStyles);
   const { photos } = collection;
+  const columnCount = Math.min(
+    MAX_COLUMN_COUNT,
+    Math.max(minColumnCount, photos.length),
+  );
 
   function buildCaption({ takenAt, utcOffsetMinutes, captureSource }: Photo) {
     return joinParts([
@@ -27,14 +38,14 @@ export function PhotoRow(collection: PhotoCollection) {
 
   function renderColumn(index: number) {
     const photo = photos[index];
-    const isLastColumn = index === COLUMN_COUNT - 1;
+    const isLastColumn = index === columnCount - 1;
     return photo ? (
       <PhotoButton
         key={photo.id}
         photo={photo}
         collection={collection}
         caption={buildCaption(photo)}
-        hiddenCount={isLastColumn ? photos.length - COLUMN_COUNT : 0}
+        hiddenCount={isLastColumn ? photos.length - columnCount : 0}
       />
     ) : (
       <View key={index} style={styles.emptyColumn} />
@@ -46,7 +57,7 @@ export function PhotoRow(collection: PhotoCollection) {
   }
   return (
     <View style={styles.row}>
-      {Array.from({ length: COLUMN_COUNT }, (_, index) => renderColumn(index))}
+      {Array.from({ length: columnCount }, (_, index) => renderColumn(index))}
     </View>
   );
 }

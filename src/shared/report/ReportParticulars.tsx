@@ -3,10 +3,9 @@ import { describeLevel } from '../../i18n/entryText';
 import { listAgreedRates } from '../../i18n/settlementText';
 import { listReportSigners } from '../../i18n/signatureText';
 import { Card } from '../components/Card';
-import { CardHeading } from './CardHeading';
 import { DepositCard } from './DepositCard';
 import { IdentityCard } from './IdentityCard';
-import { PhotoRow } from './PhotoRow';
+import { PhotoSection } from './PhotoSection';
 import { SignerCard } from './SignerCard';
 import { TextCard } from './TextCard';
 import { useTextContext } from './useTextContext';
@@ -28,8 +27,7 @@ export function ReportParticulars({ document }: { document: ReportDocument }) {
     <>
       {dashboardPhotos.length > 0 && (
         <Card>
-          <CardHeading title={t('pdf.dashboard')} />
-          <PhotoRow
+          <PhotoSection
             title={t('pdf.dashboard')}
             plate={document.vehicle.plate}
             photos={dashboardPhotos}

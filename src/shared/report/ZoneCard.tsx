@@ -14,9 +14,8 @@ import { AppText } from '../components/AppText';
 import { Card } from '../components/Card';
 import { Divider } from '../components/Divider';
 import { ZoneStatusPill } from '../components/ZoneStatusPill';
-import { CardHeading } from './CardHeading';
 import { EquipmentRow } from './EquipmentRow';
-import { PhotoRow } from './PhotoRow';
+import { PhotoSection } from './PhotoSection';
 import { useTextContext } from './useTextContext';
 
 interface ZoneCardProps {
@@ -38,14 +37,13 @@ function ZoneCardLayout({ entry, document }: ZoneCardProps) {
     <Card
       tone={type === 'checkout' && entry.hasNewDamage ? 'danger' : undefined}
     >
-      <CardHeading title={name}>
-        <ZoneStatusPill status={status} />
-      </CardHeading>
-      <PhotoRow
+      <PhotoSection
         title={name}
         plate={vehicle.plate}
         photos={listZonePhotos(entry, photos)}
-      />
+      >
+        <ZoneStatusPill status={status} />
+      </PhotoSection>
       {note !== '' && <AppText>{note}</AppText>}
       {type === 'checkin' && entry.hasNewDamage && (
         <AppText variant="secondary">

@@ -7,8 +7,7 @@ import { AppText } from '../../../shared/components/AppText';
 import { Card } from '../../../shared/components/Card';
 import { ZoneStatusPill } from '../../../shared/components/ZoneStatusPill';
 import { useLanguage } from '../../../shared/hooks/useLanguage';
-import { CardHeading } from '../../../shared/report/CardHeading';
-import { PhotoRow } from '../../../shared/report/PhotoRow';
+import { PhotoSection } from '../../../shared/report/PhotoSection';
 import { ValueCard } from '../../../shared/report/ValueCard';
 
 type Findings = Pick<
@@ -42,10 +41,9 @@ export function AddendumFindings({ content }: { content: Findings }) {
   return (
     <>
       <Card tone={damagedZone ? 'danger' : undefined}>
-        <CardHeading title={title}>
+        <PhotoSection title={title} plate={vehicle.plate} photos={photos}>
           {damagedZone && <ZoneStatusPill status="newDamage" />}
-        </CardHeading>
-        <PhotoRow title={title} plate={vehicle.plate} photos={photos} />
+        </PhotoSection>
         <AppText>{text}</AppText>
       </Card>
       <ValueCard title={t('addenda.odometer.title')} lines={correctionLines} />

@@ -62,11 +62,7 @@ export function AddendumForm({ report, draft }: AddendumFormProps) {
               onPress={() => setIsConfirmingDiscard(true)}
             />
           )}
-          <Button
-            icon="draw"
-            label={t('addenda.reviewAndSign')}
-            onPress={openSigning}
-          />
+          <Button label={t('addenda.reviewAndSign')} onPress={openSigning} />
         </ButtonRow>
       }
     >

@@ -87,8 +87,8 @@ export function ComparisonContent({
           reports={reports}
         />
       ))}
-      <AddendumList addenda={addenda} />
       <DepositCard document={checkout} />
+      <AddendumList addenda={addenda} />
       <ComparedReadingsCard
         comparison={comparison}
         dashboardPhotos={dashboard.photos}

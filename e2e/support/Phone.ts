@@ -71,6 +71,11 @@ export class Phone {
     await this.setConditions({ photoUrls, captureCount: 0 });
   }
 
+  /** Presses the one button whose accessible name contains `name`. */
+  pressButton(name: string | RegExp): Promise<void> {
+    return this.page.getByRole('button', { name }).click();
+  }
+
   /** Presses `button`, which opens the gallery, and picks the files at `paths`. */
   async pickFromGallery(button: Locator, paths: string[]): Promise<void> {
     const [chooser] = await Promise.all([

@@ -1,3 +1,4 @@
+import { loadSqlite } from './fakes/fakeDatabaseDriver';
 import { InMemoryServer } from './fakes/server/inMemoryServer';
 import { TestPhone, type TestPhoneOptions } from './testPhone';
 
@@ -11,6 +12,8 @@ afterEach(async () => {
 
 /** Returns a new installation at the sign-in step. It is disposed of after the test. */
 export async function createSignedOutPhone(options?: TestPhoneOptions) {
+  // The only real I/O of the fakes. A sign-in through the screens would not wait for it.
+  await loadSqlite();
   const phone = new TestPhone(options);
   createdPhones.push(phone);
   await phone.session.restoreSession();

@@ -69,6 +69,21 @@ describeInLanguages(() => {
     await phone.captureScreen('recovery-account-deleted');
   });
 
+  test('a screen that throws', async ({ phone, t }) => {
+    const { page } = phone;
+    await phone.signIn();
+    await phone.setConditions({ isOffline: true });
+    await expect(
+      page.getByText(t('sync.badge.offline'), { exact: true }),
+    ).toBeVisible();
+
+    // Home reads the clock on foreground, and cannot render an invalid date.
+    await phone.setConditions({ clockOffsetMs: NaN });
+    await page.dispatchEvent('html', 'visibilitychange');
+    await expect(page.getByText(t('recovery.crash.message'))).toBeVisible();
+    await phone.captureScreen('recovery-crash');
+  });
+
   test('unusable local data', async ({ phone, t }) => {
     const { page } = phone;
     await phone.signIn();

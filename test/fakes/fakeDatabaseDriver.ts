@@ -8,7 +8,7 @@ import type {
 
 let sqlite: Promise<Sqlite3Static> | undefined;
 
-function loadSqlite() {
+export function loadSqlite() {
   // Node's own `require` loads this ES module, which Jest's loader cannot.
   const requireNatively = process
     .getBuiltinModule('module')

@@ -64,7 +64,7 @@ it('previews edits in the selected language without saving them', async () => {
   await pressControl('DE', 'radio');
   await typeText('Terms', 'Rauchen verboten.');
 
-  await pressControl('Preview');
+  await pressControl('Preview a sample PDF');
 
   expect(phone.adapters.readDisplayedPdfText()).toContain('Rauchen verboten.');
   expect((await readStoredBranding(phone)).translations).toEqual([]);

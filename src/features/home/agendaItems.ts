@@ -31,21 +31,27 @@ export function buildAgendaItems(
     ...buildHandoverSection(agenda, 'overdue'),
     ...buildHandoverSection(agenda, 'today'),
   ];
-  const laterItems = [
-    ...prependHeading('unsent', buildReportItems('unsent', agenda.unsent)),
+  const unsentItems = prependHeading(
+    'unsent',
+    buildReportItems('unsent', agenda.unsent),
+  );
+
+  // Until the first sync ends, missing records do not mean a new account or a quiet day.
+  if (isFirstSync) {
+    return [
+      { key: 'firstSync', kind: 'firstSync' },
+      ...dueItems,
+      ...unsentItems,
+    ];
+  }
+  return [
+    ...dueItems,
+    ...unsentItems,
+    ...buildGuidanceItems(agenda, dueItems.length > 0),
     ...(agenda.today.length === 0
       ? buildHandoverSection(agenda, 'upcoming')
       : []),
   ];
-
-  // Until the first sync ends, missing records do not mean a new account or a quiet day.
-  return isFirstSync
-    ? [{ key: 'firstSync', kind: 'firstSync' }, ...dueItems, ...laterItems]
-    : [
-        ...dueItems,
-        ...buildGuidanceItems(agenda, dueItems.length > 0),
-        ...laterItems,
-      ];
 }
 
 function buildGuidanceItems(

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
 import { QueryContent } from '../components/QueryContent';
@@ -12,6 +12,8 @@ interface PagedListProps<Item> {
   emptyState: ReactElement;
   header?: ReactElement;
   footer?: ReactElement;
+  /** Each change scrolls to the first row, as a new search should. */
+  scrollResetKey?: string;
   gap?: number;
   hasFloatingButton?: boolean;
 }
@@ -24,13 +26,20 @@ export function PagedList<Item>({
   emptyState,
   header,
   footer,
+  scrollResetKey,
   ...scrollOptions
 }: PagedListProps<Item>) {
   const scrollProps = useScrollProps(scrollOptions);
   const items = query.data ?? [];
+  const listRef = useRef<FlatList<Item>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
 
   return (
     <FlatList
+      ref={listRef}
       {...scrollProps}
       data={items}
       keyExtractor={getKey}

@@ -28,12 +28,12 @@ export function ComparisonArtwork() {
               <Svg width="100%" height="100%" viewBox="0 0 100 80">
                 <G fill="none" strokeLinecap="round" strokeLinejoin="round">
                   <Path
-                    d="M44 51l9-5M47 52l7-4"
+                    d="M42 43l9-5M46 44l8-4.5"
                     stroke={ILLUSTRATION_COLORS.trim}
                   />
                   <G stroke={ANNOTATION_COLOR_VALUES.red} strokeWidth={1.8}>
-                    <Circle cx={49} cy={49} r={10} />
-                    <Path d="M76 12L58 36l1-8m-1 8l7.5-3" />
+                    <Circle cx={48} cy={41} r={11} />
+                    <Path d="M76 7L58 29l1-8m-1 8l7.5-3" />
                   </G>
                 </G>
               </Svg>

@@ -27,7 +27,7 @@ export function SignInAgainScreen({ navigation }: ScreenProps<'SignInAgain'>) {
       onSubmit={submission => verifyCode(submission).then(confirmSignIn)}
     >
       <EmptyState
-        illustration="offline"
+        illustration="van"
         title={t('sync.banner.signInTitle')}
         message={t('sync.banner.signInMessage')}
       />

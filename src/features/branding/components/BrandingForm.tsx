@@ -2,66 +2,45 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Branding } from '../../../domain/entities/branding';
-import { Button } from '../../../shared/components/Button';
-import { ButtonRow } from '../../../shared/components/ButtonRow';
-import { DiscardSheet } from '../../../shared/components/DiscardSheet';
+import { CardList } from '../../../shared/components/CardList';
 import { FormTextField } from '../../../shared/components/FormTextField';
-import { Screen } from '../../../shared/components/Screen';
-import { ScreenHeader } from '../../../shared/components/ScreenHeader';
-import { useStackNavigation } from '../../../shared/hooks/useStackNavigation';
+import { ListRow } from '../../../shared/components/ListRow';
+import { FormScreen } from '../../../shared/forms/FormScreen';
+import { getNextKeyProps } from '../../../shared/forms/returnKey';
 import { useBrandingForm } from '../hooks/useBrandingForm';
 import { LegalTextFields } from './LegalTextFields';
-import { LogoField } from './LogoField';
+import { LogoRow } from './LogoRow';
 
 export function BrandingForm({ branding }: { branding: Branding }) {
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
-  const {
-    form,
-    variant,
-    setVariant,
-    saveBranding,
-    previewBranding,
-    isSaving,
-    discardSheetProps,
-  } = useBrandingForm(branding);
+  const { form, submission, variant, setVariant, openSample } =
+    useBrandingForm(branding);
 
   return (
-    <Screen
-      layout="form"
-      header={
-        <ScreenHeader
-          title={t('branding.title')}
-          subtitle={t('branding.subtitle')}
-          onClose={navigation.goBack}
-        />
-      }
-      footer={
-        <ButtonRow>
-          <Button
-            variant="secondary"
-            icon="file-document-outline"
-            label={t('branding.preview')}
-            onPress={previewBranding}
-          />
-          <Button
-            label={t('common.save')}
-            busy={isSaving}
-            onPress={saveBranding}
-          />
-        </ButtonRow>
-      }
+    <FormScreen
+      title={t('branding.title')}
+      subtitle={t('branding.subtitle')}
+      submitLabel={t('common.save')}
+      submission={submission}
     >
       <FormProvider {...form}>
-        <LogoField />
+        <CardList>
+          <LogoRow />
+          <ListRow
+            chevron
+            icon="file-document-outline"
+            title={t('branding.preview')}
+            onPress={openSample}
+          />
+        </CardList>
         <FormTextField
+          {...getNextKeyProps(() => form.setFocus('contactText'))}
           control={form.control}
           name="companyName"
           label={t('branding.companyName')}
           placeholder={t('branding.companyNamePlaceholder')}
           autoCapitalize="words"
           autoComplete="organization"
-          enterKeyHint="done"
         />
         <FormTextField
           multiline
@@ -73,7 +52,6 @@ export function BrandingForm({ branding }: { branding: Branding }) {
         />
         <LegalTextFields variant={variant} onChangeVariant={setVariant} />
       </FormProvider>
-      <DiscardSheet {...discardSheetProps} />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
-import { useForm, type FieldErrors } from 'react-hook-form';
+import { useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import type { Branding } from '../../../domain/entities/branding';
 import {
@@ -9,17 +10,17 @@ import {
   LEGAL_TEXT_VARIANTS,
   toBrandingDetails,
   toBrandingFormValues,
-  type BrandingDetails,
-  type BrandingFormValues,
   type LegalTextVariant,
 } from '../../../domain/forms/brandingForm';
-import { useBrandingSave } from '../../../shared/hooks/useBrandingSave';
+import { useServices } from '../../../shared/contexts';
+import { useFormSubmission } from '../../../shared/forms/useFormSubmission';
 import { useLanguage } from '../../../shared/hooks/useLanguage';
 import { useStackNavigation } from '../../../shared/hooks/useStackNavigation';
 
 export function useBrandingForm(branding: Branding) {
   const { t } = useTranslation();
   const appLanguage = useLanguage();
+  const services = useServices();
   const navigation = useStackNavigation();
   const standardNotices = t('domain.defaultLegalNotices');
   const [variant, setVariant] = useState<LegalTextVariant>('default');
@@ -27,35 +28,35 @@ export function useBrandingForm(branding: Branding) {
     resolver: zodResolver(brandingFormSchema),
     defaultValues: toBrandingFormValues(branding, standardNotices),
   });
-  const { saveChanges, ...saveState } = useBrandingSave(
-    form.formState.isDirty,
-    t('branding.saved'),
+  const submission = useFormSubmission(form, {
+    saveInput: values =>
+      services.branding.updateBranding(
+        toBrandingDetails(values, standardNotices),
+      ),
+    savedMessage: t('branding.saved'),
+  });
+
+  // Each refused submission reveals an error that another language's fields would hide.
+  const { errors, submitCount } = form.formState;
+  const invalidVariant = LEGAL_TEXT_VARIANTS.find(
+    name => errors.legalTexts?.[name],
   );
+  useEffect(() => {
+    if (invalidVariant) {
+      setVariant(invalidVariant);
+    }
+  }, [invalidVariant, submitCount]);
 
-  function showInvalidVariant({ legalTexts }: FieldErrors<BrandingFormValues>) {
-    setVariant(LEGAL_TEXT_VARIANTS.find(name => legalTexts?.[name]) ?? variant);
-  }
-
-  function createSubmitHandler(onValid: (details: BrandingDetails) => void) {
-    return form.handleSubmit(
-      values => onValid(toBrandingDetails(values, standardNotices)),
-      showInvalidVariant,
-    );
-  }
-
-  function openSample(brandingChanges: BrandingDetails) {
-    const language = variant === 'default' ? appLanguage : variant;
+  const openSample = form.handleSubmit(values => {
+    Keyboard.dismiss();
     navigation.navigate('Pdf', {
-      source: { kind: 'sample', language, brandingChanges },
+      source: {
+        kind: 'sample',
+        language: variant === 'default' ? appLanguage : variant,
+        brandingChanges: toBrandingDetails(values, standardNotices),
+      },
     });
-  }
+  });
 
-  return {
-    ...saveState,
-    form,
-    variant,
-    setVariant,
-    saveBranding: createSubmitHandler(saveChanges),
-    previewBranding: createSubmitHandler(openSample),
-  };
+  return { form, submission, variant, setVariant, openSample };
 }

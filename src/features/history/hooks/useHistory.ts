@@ -6,6 +6,7 @@ import type { Vehicle } from '../../../domain/entities/vehicle';
 import type { ReportFilter } from '../../../domain/summaries';
 import type { DateRange } from '../../../shared/components/DateRangeSheet';
 import { useServices } from '../../../shared/contexts';
+import { useLiveQuery } from '../../../shared/hooks/useLiveQuery';
 import { usePagedQuery } from '../../../shared/hooks/usePagedQuery';
 
 export interface HistoryFilters {
@@ -37,6 +38,11 @@ export function useHistory() {
   const query = usePagedQuery(['history', reportFilter], page =>
     reports.searchReports(reportFilter, page),
   );
+  const { data: hasNoReports = false } = useLiveQuery(
+    ['latestReport'],
+    () => reports.searchReports({}, { offset: 0, limit: 1 }),
+    latestReports => latestReports.length === 0,
+  );
 
   function changeFilters(changes: Partial<HistoryFilters>) {
     setFilters(current => ({ ...current, ...changes }));
@@ -51,7 +57,8 @@ export function useHistory() {
     query,
     searchTerm,
     filters,
-    isFiltered: searchTerm !== '' || Object.values(filters).some(Boolean),
+    filterKey: JSON.stringify(reportFilter),
+    hasNoReports,
     setSearchTerm,
     changeFilters,
     showAllReports,

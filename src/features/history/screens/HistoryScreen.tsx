@@ -18,29 +18,21 @@ export function HistoryScreen() {
   const today = useToday();
   const { query, ...history } = useHistory();
 
-  const emptyState = history.isFiltered ? (
-    <EmptyState
-      compact
-      illustration="noResults"
-      title={t('history.noResults.title')}
-      message={t('history.noResults.message')}
-      secondaryAction={{
-        label: t('history.noResults.action'),
-        onPress: history.showAllReports,
-      }}
-    />
-  ) : (
-    <EmptyState
-      illustration="reports"
-      title={t('history.empty.title')}
-      message={t('history.empty.message')}
-      action={{
-        label: t('history.empty.action'),
-        onPress: () => navigation.navigate('Tabs', { screen: 'Home' }),
-      }}
-    />
-  );
-
+  if (history.hasNoReports) {
+    return (
+      <Screen header={<TabHeader title={t('domain.tab.history')} />}>
+        <EmptyState
+          illustration="reports"
+          title={t('history.empty.title')}
+          message={t('history.empty.message')}
+          action={{
+            label: t('history.empty.action'),
+            onPress: () => navigation.navigate('Tabs', { screen: 'Home' }),
+          }}
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen
       layout="fixed"
@@ -61,9 +53,21 @@ export function HistoryScreen() {
     >
       <PagedList
         query={{ ...query, data: query.data && groupReportsByDay(query.data) }}
+        scrollResetKey={history.filterKey}
         getKey={row => row.report.id}
         renderItem={row => <HistoryRow {...row} today={today} />}
-        emptyState={emptyState}
+        emptyState={
+          <EmptyState
+            compact
+            illustration="noResults"
+            title={t('history.noResults.title')}
+            message={t('history.noResults.message')}
+            secondaryAction={{
+              label: t('history.noResults.action'),
+              onPress: history.showAllReports,
+            }}
+          />
+        }
       />
     </Screen>
   );

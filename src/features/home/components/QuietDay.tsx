@@ -1,25 +1,33 @@
 import { useTranslation } from 'react-i18next';
 
-import type { ButtonAction } from '../../../shared/components/Button';
+import { CardList } from '../../../shared/components/CardList';
 import { EmptyState } from '../../../shared/components/EmptyState';
+import { Illustration } from '../../../shared/components/Illustration';
+import { ListRow } from '../../../shared/components/ListRow';
 import { useStackNavigation } from '../../../shared/hooks/useStackNavigation';
 
 export function QuietDay({ hasUpcoming }: { hasUpcoming: boolean }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const newRentalAction: ButtonAction = {
-    label: t('home.setup.addRental.action'),
-    icon: 'plus',
-    onPress: () => navigation.navigate('RentalForm'),
-  };
 
-  return (
+  return hasUpcoming ? (
+    <CardList>
+      <ListRow
+        leading={<Illustration name="allDone" size={72} />}
+        title={t('home.quiet.title')}
+        subtitle={t('home.quiet.upcomingBelow')}
+      />
+    </CardList>
+  ) : (
     <EmptyState
-      compact
-      illustration={hasUpcoming ? 'allDone' : 'calendar'}
+      illustration="calendar"
       title={t('home.quiet.title')}
-      message={hasUpcoming ? undefined : t('home.quiet.nothingPlanned')}
-      action={hasUpcoming ? undefined : newRentalAction}
+      message={t('home.quiet.nothingPlanned')}
+      action={{
+        label: t('home.setup.addRental.action'),
+        icon: 'plus',
+        onPress: () => navigation.navigate('RentalForm'),
+      }}
     />
   );
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../shared/components/Banner';
@@ -6,6 +5,7 @@ import { Button } from '../../../shared/components/Button';
 import { ConfirmSheet } from '../../../shared/components/ConfirmSheet';
 import { useSession } from '../../../shared/contexts';
 import { useAction } from '../../../shared/hooks/useAction';
+import { useSheet } from '../../../shared/hooks/useSheet';
 
 interface EraseDataButtonProps {
   label: string;
@@ -21,7 +21,7 @@ export function EraseDataButton({
   disabled,
 }: EraseDataButtonProps) {
   const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const { openSheet, sheetProps } = useSheet();
   const erasure = useAction(useSession(state => state.eraseLocalData));
 
   return (
@@ -32,12 +32,11 @@ export function EraseDataButton({
         label={label}
         busy={erasure.isRunning}
         disabled={disabled}
-        onPress={() => setIsConfirming(true)}
+        onPress={openSheet}
       />
       <ConfirmSheet
         destructive
-        visible={isConfirming}
-        onClose={() => setIsConfirming(false)}
+        {...sheetProps}
         title={t('recovery.erase.title')}
         confirmLabel={t('recovery.erase.confirm')}
         onConfirm={erasure.runAction}

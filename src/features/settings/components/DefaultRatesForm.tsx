@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import { FormProvider, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -7,20 +6,18 @@ import type { Branding } from '../../../domain/entities/branding';
 import { defaultRatesFormSchema } from '../../../domain/forms/defaultRatesForm';
 import { toRatesFormValues } from '../../../domain/forms/ratesForm';
 import { AppText } from '../../../shared/components/AppText';
-import { Button } from '../../../shared/components/Button';
-import { DiscardSheet } from '../../../shared/components/DiscardSheet';
-import { Screen } from '../../../shared/components/Screen';
-import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { SelectField } from '../../../shared/components/SelectField';
+import { useServices } from '../../../shared/contexts';
+import { FormScreen } from '../../../shared/forms/FormScreen';
 import { RateFields } from '../../../shared/forms/RateFields';
-import { useBrandingSave } from '../../../shared/hooks/useBrandingSave';
-import { useStackNavigation } from '../../../shared/hooks/useStackNavigation';
+import { useFormSubmission } from '../../../shared/forms/useFormSubmission';
+import { useSheet } from '../../../shared/hooks/useSheet';
 import { CurrencySheet } from '../../../shared/pickers/CurrencySheet';
 
 export function DefaultRatesForm({ branding }: { branding: Branding }) {
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
-  const [isChoosingCurrency, setIsChoosingCurrency] = useState(false);
+  const services = useServices();
+  const { openSheet, sheetProps } = useSheet();
   const form = useForm({
     resolver: zodResolver(defaultRatesFormSchema),
     defaultValues: {
@@ -32,45 +29,32 @@ export function DefaultRatesForm({ branding }: { branding: Branding }) {
     control: form.control,
     name: 'currency',
   });
-  const { saveChanges, isSaving, discardSheetProps } = useBrandingSave(
-    form.formState.isDirty,
-    t('settings.rates.saved'),
-  );
+  const submission = useFormSubmission(form, {
+    saveInput: services.branding.updateBranding,
+    savedMessage: t('settings.rates.saved'),
+  });
 
   return (
-    <Screen
-      layout="form"
-      header={
-        <ScreenHeader
-          title={t('settings.rates.title')}
-          onClose={navigation.goBack}
-        />
-      }
-      footer={
-        <Button
-          label={t('common.save')}
-          busy={isSaving}
-          onPress={form.handleSubmit(saveChanges)}
-        />
-      }
+    <FormScreen
+      title={t('settings.rates.title')}
+      submitLabel={t('common.save')}
+      submission={submission}
     >
       <AppText tone="neutral">{t('settings.rates.explanation')}</AppText>
       <SelectField
         label={t('rentals.currency')}
         hint={t('settings.rates.currencyHint')}
         value={currencyField.value}
-        onPress={() => setIsChoosingCurrency(true)}
+        onPress={openSheet}
       />
       <FormProvider {...form}>
         <RateFields currency={currencyField.value} />
       </FormProvider>
       <CurrencySheet
-        visible={isChoosingCurrency}
-        onClose={() => setIsChoosingCurrency(false)}
+        {...sheetProps}
         value={currencyField.value}
         onSelect={currencyField.onChange}
       />
-      <DiscardSheet {...discardSheetProps} />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { joinParts } from '../../../domain/text';
@@ -8,6 +7,7 @@ import { ConfirmSheet } from '../../../shared/components/ConfirmSheet';
 import { ListRow } from '../../../shared/components/ListRow';
 import { Pill } from '../../../shared/components/Pill';
 import { useDeviceTime } from '../../../shared/hooks/useDeviceTime';
+import { useSheet } from '../../../shared/hooks/useSheet';
 
 interface DeviceRowProps {
   device: SignedInDevice;
@@ -18,7 +18,7 @@ interface DeviceRowProps {
 export function DeviceRow({ device, disabled, onSignOut }: DeviceRowProps) {
   const { t } = useTranslation();
   const { formatTime } = useDeviceTime();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const { openSheet, sheetProps } = useSheet();
   const { name, isCurrent, createdAt, lastSeenAt } = device;
   const subtitleLines = [
     !isCurrent &&
@@ -47,15 +47,14 @@ export function DeviceRow({ device, disabled, onSignOut }: DeviceRowProps) {
               label={t('settings.devices.signOut')}
               accessibilityLabel={`${t('settings.devices.signOut')}, ${name}`}
               disabled={disabled}
-              onPress={() => setIsConfirming(true)}
+              onPress={openSheet}
             />
           )
         }
       />
       <ConfirmSheet
         destructive
-        visible={isConfirming}
-        onClose={() => setIsConfirming(false)}
+        {...sheetProps}
         title={t('settings.devices.confirmTitle', { name })}
         message={t('settings.devices.confirmMessage')}
         confirmLabel={t('settings.devices.confirm')}

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '../../../shared/components/Icon';
@@ -7,6 +6,7 @@ import {
   OptionSheet,
   type SheetOption,
 } from '../../../shared/components/OptionSheet';
+import { useSheet } from '../../../shared/hooks/useSheet';
 
 interface PreferenceRowProps<Value> {
   icon: IconName;
@@ -20,31 +20,26 @@ interface PreferenceRowProps<Value> {
 export function PreferenceRow<Value extends string>({
   icon,
   options,
-  ...sheetProps
+  ...optionProps
 }: PreferenceRowProps<Value>) {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
+  const { openSheet, sheetProps } = useSheet();
   const allOptions: SheetOption<Value | 'system'>[] = [
     { value: 'system', label: t('settings.followPhone') },
     ...options,
   ];
-  const selection = allOptions.find(({ value }) => value === sheetProps.value);
+  const selection = allOptions.find(({ value }) => value === optionProps.value);
 
   return (
     <>
       <ListRow
         chevron
         icon={icon}
-        title={sheetProps.title}
+        title={optionProps.title}
         subtitle={selection?.label}
-        onPress={() => setIsOpen(true)}
+        onPress={openSheet}
       />
-      <OptionSheet
-        {...sheetProps}
-        options={allOptions}
-        visible={isOpen}
-        onClose={() => setIsOpen(false)}
-      />
+      <OptionSheet {...optionProps} options={allOptions} {...sheetProps} />
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../shared/components/Banner';
@@ -9,6 +8,7 @@ import {
   useSession,
   useSyncStatus,
 } from '../../../shared/contexts';
+import { useSheet } from '../../../shared/hooks/useSheet';
 
 export function SignOutRow() {
   const { t } = useTranslation();
@@ -17,7 +17,7 @@ export function SignOutRow() {
   const unsyncedCount = useSyncStatus(
     status => status.pendingCount + status.failedCount,
   );
-  const [isConfirming, setIsConfirming] = useState(false);
+  const { openSheet, sheetProps } = useSheet();
   const hasUnsyncedWork = unsyncedCount > 0;
 
   return (
@@ -25,11 +25,10 @@ export function SignOutRow() {
       <ListRow
         icon="logout"
         title={t('settings.signOut.action')}
-        onPress={() => setIsConfirming(true)}
+        onPress={openSheet}
       />
       <ConfirmSheet
-        visible={isConfirming}
-        onClose={() => setIsConfirming(false)}
+        {...sheetProps}
         title={t('settings.signOut.title')}
         message={t('settings.signOut.message', { email: account.email })}
         destructive={hasUnsyncedWork}

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatByteCount } from '../../../i18n/numberFormat';
@@ -8,6 +7,7 @@ import { useServices } from '../../../shared/contexts';
 import { useAction } from '../../../shared/hooks/useAction';
 import { useLanguage } from '../../../shared/hooks/useLanguage';
 import { useLiveQuery } from '../../../shared/hooks/useLiveQuery';
+import { useSheet } from '../../../shared/hooks/useSheet';
 import { useToast } from '../../../shared/hooks/useToast';
 
 export function StorageRow() {
@@ -15,7 +15,7 @@ export function StorageRow() {
   const language = useLanguage();
   const showToast = useToast();
   const { storage } = useServices();
-  const [isOpen, setIsOpen] = useState(false);
+  const { openSheet, sheetProps } = useSheet();
   const { data: usedByteCount } = useLiveQuery(
     ['usedByteCount'],
     storage.getUsedByteCount,
@@ -47,11 +47,10 @@ export function StorageRow() {
         title={t('settings.storage.title')}
         subtitle={isRunning ? t('settings.storage.freeing') : usage}
         disabled={isRunning}
-        onPress={() => setIsOpen(true)}
+        onPress={openSheet}
       />
       <ConfirmSheet
-        visible={isOpen}
-        onClose={() => setIsOpen(false)}
+        {...sheetProps}
         title={usage ?? t('settings.storage.title')}
         message={t('settings.storage.explanation')}
         confirmLabel={t('settings.storage.free')}

@@ -34,6 +34,7 @@ export function LicencesScreen({ navigation }: ScreenProps<'Licences'>) {
       <FlatList
         {...scrollProps}
         data={licences.components}
+        windowSize={5}
         keyExtractor={({ name, textIndex }) => `${name}/${textIndex}`}
         renderItem={({ item, index }) => (
           <CardListItem index={index} itemCount={licences.components.length}>

@@ -4,7 +4,6 @@ import { Image, StyleSheet, View } from 'react-native';
 
 import type { BrandingFormValues } from '../../../domain/forms/brandingForm';
 import { AddPhotoTile } from '../../../shared/components/AddPhotoTile';
-import { CardList } from '../../../shared/components/CardList';
 import { Icon } from '../../../shared/components/Icon';
 import { IconButton } from '../../../shared/components/IconButton';
 import { ListRow } from '../../../shared/components/ListRow';
@@ -16,7 +15,7 @@ import { useThemedStyles } from '../../../shared/theme/ThemeProvider';
 
 const LOGO_SIZE = 64;
 
-export function LogoField() {
+export function LogoRow() {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const { gallery } = useAdapters();
@@ -46,30 +45,28 @@ export function LogoField() {
   );
 
   return (
-    <CardList>
-      <ListRow
-        leading={
-          field.value ? (
-            preview
-          ) : (
-            <AddPhotoTile icon="image-plus" style={styles.tile} />
-          )
-        }
-        title={field.value ? t('branding.changeLogo') : t('branding.addLogo')}
-        subtitle={t('branding.logoHint')}
-        disabled={isRunning}
-        onPress={pickLogo}
-        control={
-          field.value && (
-            <IconButton
-              icon="delete-outline"
-              accessibilityLabel={t('branding.removeLogo')}
-              onPress={() => field.onChange(null)}
-            />
-          )
-        }
-      />
-    </CardList>
+    <ListRow
+      leading={
+        field.value ? (
+          preview
+        ) : (
+          <AddPhotoTile icon="image-plus" style={styles.tile} />
+        )
+      }
+      title={field.value ? t('branding.changeLogo') : t('branding.addLogo')}
+      subtitle={t('branding.logoHint')}
+      disabled={isRunning}
+      onPress={pickLogo}
+      control={
+        field.value && (
+          <IconButton
+            icon="delete-outline"
+            accessibilityLabel={t('branding.removeLogo')}
+            onPress={() => field.onChange(null)}
+          />
+        )
+      }
+    />
   );
 }
 

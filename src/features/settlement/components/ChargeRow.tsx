@@ -4,7 +4,6 @@ import { describeChargeDetail } from '../../../i18n/domainText';
 import { formatDeduction } from '../../../i18n/settlementText';
 import { AppText } from '../../../shared/components/AppText';
 import { ListRow } from '../../../shared/components/ListRow';
-import { Pill } from '../../../shared/components/Pill';
 import { useTextContext } from '../../../shared/report/useTextContext';
 import { CHARGE_ICONS } from '../chargeIcons';
 
@@ -18,6 +17,7 @@ export function ChargeRow({ charge, document, onPress }: ChargeRowProps) {
   const context = useTextContext(document);
   const { currency } = document.rental;
   const deduction = formatDeduction(charge, currency, context);
+  const isEstimate = charge.amountCents === null;
 
   return (
     <ListRow
@@ -25,14 +25,16 @@ export function ChargeRow({ charge, document, onPress }: ChargeRowProps) {
       title={context.t(`domain.chargeKind.${charge.kind}`)}
       subtitle={describeChargeDetail(charge, currency, context.language)}
       trailing={
-        charge.amountCents === null ? (
-          <Pill tone="warning" label={deduction} />
-        ) : (
-          <AppText variant="bodyStrong">{deduction}</AppText>
-        )
+        !isEstimate && <AppText variant="bodyStrong">{deduction}</AppText>
       }
       chevron
       onPress={onPress}
-    />
+    >
+      {isEstimate && (
+        <AppText variant="secondaryStrong" tone="warning">
+          {deduction}
+        </AppText>
+      )}
+    </ListRow>
   );
 }

@@ -5,7 +5,7 @@ const CHARACTER_WIDTH_EM = {
   label: 0.79,
   segment: 0.6,
   reading: 0.49,
-  heading: 0.6,
+  heading: 0.65,
   title: 0.6,
 };
 

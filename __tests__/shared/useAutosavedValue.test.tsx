@@ -48,6 +48,16 @@ it('adopts a value from another writer', async () => {
   expect(getValue()).toBe('Scratch');
 });
 
+it('adopts a value from another writer that equals an undone edit', async () => {
+  const { getValue, editValue, receiveStoredValue } = renderValue();
+  await editValue('Dent');
+  await editValue('');
+
+  receiveStoredValue('Dent');
+
+  expect(getValue()).toBe('Dent');
+});
+
 it('keeps the edit when saving fails', async () => {
   const { getValue, editValue } = renderValue(() =>
     Promise.reject(new Error('disk full')),

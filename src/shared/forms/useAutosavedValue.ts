@@ -14,16 +14,23 @@ export function useAutosavedValue<Value extends string | number | null>(
   const showError = useErrorToast();
   const [pendingEdits, setPendingEdits] = useState<Value[]>([]);
   const [previousStoredValue, setPreviousStoredValue] = useState(storedValue);
+  const [runningSaveCount, setRunningSaveCount] = useState(0);
 
   if (storedValue !== previousStoredValue) {
     const editIndex = pendingEdits.indexOf(storedValue);
     setPreviousStoredValue(storedValue);
     setPendingEdits(editIndex === -1 ? [] : pendingEdits.slice(editIndex + 1));
+  } else if (runningSaveCount === 0 && pendingEdits.at(-1) === storedValue) {
+    // Edits that cancel each other out may never change `storedValue`.
+    setPendingEdits([]);
   }
 
   function setValue(value: Value): void {
     setPendingEdits(edits => [...edits, value]);
-    saveValue(value).catch(showError);
+    setRunningSaveCount(count => count + 1);
+    saveValue(value)
+      .catch(showError)
+      .finally(() => setRunningSaveCount(count => count - 1));
   }
 
   const [latestValue = storedValue] = pendingEdits.slice(-1);

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -5,7 +6,8 @@ import { REVIEW_STEP } from '../../../../domain/wizardSteps';
 import { Button } from '../../../../shared/components/Button';
 import { IconButton } from '../../../../shared/components/IconButton';
 import { useServices } from '../../../../shared/contexts';
-import { useErrorToast } from '../../../../shared/hooks/useErrorToast';
+import { useAction } from '../../../../shared/hooks/useAction';
+import { refreshRecordQueries } from '../../../../shared/queryClient';
 import { useBackAction } from '../../hooks/useBackAction';
 import type { PhotoQueue } from '../../hooks/usePhotoQueue';
 import { useWizard } from '../../hooks/useWizard';
@@ -30,7 +32,7 @@ export function ZoneCamera({
   onConfirm,
 }: ZoneCameraProps) {
   const { t } = useTranslation();
-  const showError = useErrorToast();
+  const queryClient = useQueryClient();
   const { inspection } = useServices();
   const { reportId, step, openStep } = useWizard();
   const [isOverlayOn, setIsOverlayOn] = useState(false);
@@ -48,15 +50,14 @@ export function ZoneCamera({
     openStep({ ...step, name: 'details', zoneEntryId });
   }
 
-  function reportDamage() {
+  const { runAction: reportDamage } = useAction(async () => {
     // With known damage, the user may only want to look at it, so nothing is preselected.
     if (!zone.hasKnownDamage) {
-      inspection
-        .setZoneOutcome(reportId, zoneEntryId, 'newDamage')
-        .catch(showError);
+      await inspection.setZoneOutcome(reportId, zoneEntryId, 'newDamage');
+      await refreshRecordQueries(queryClient);
     }
     openDetails();
-  }
+  });
 
   return (
     <PhotoCamera

@@ -21,6 +21,8 @@ export interface SyncStatus {
   clockSkewMs: number;
   /** Null once this device has pulled the whole account. `totalCount` is null until the first page. */
   firstSync: { receivedCount: number; totalCount: number | null } | null;
+  /** Files that the next handovers need offline may not be on this device yet. */
+  isAwaitingReferenceMedia: boolean;
   upload: { mediaId: string; fraction: number } | null;
 }
 
@@ -49,7 +51,9 @@ export function getSyncBadgeState(status: SyncStatus): SyncBadgeState {
   if (status.loopFailure) {
     return 'unreachable';
   }
-  return status.firstSync ? 'downloading' : 'synced';
+  return status.firstSync || status.isAwaitingReferenceMedia
+    ? 'downloading'
+    : 'synced';
 }
 
 export function hasClockWarning({ clockSkewMs }: SyncStatus): boolean {

@@ -1,6 +1,8 @@
+import { MediaUnavailableError } from '../../domain/errors';
 import type { Services } from '../createServices';
 import { createSingleFlight } from './singleFlight';
-import { canSendRequests, type SyncContext } from './syncContext';
+import type { SyncContext } from './syncContext';
+import { assertCanSendRequests } from './syncFailures';
 
 /**
  * Downloads the files that the next handovers need, then builds the PDFs that
@@ -10,28 +12,46 @@ export function createOfflinePreparation(
   context: SyncContext,
   { media, pdfs, referenceMedia }: Services,
 ) {
-  let isPrefetchDue = true;
+  const { status } = context;
+  let hasNewRecords = true;
+  let hasMissingFiles = false;
 
   async function prepareForOffline(): Promise<void> {
-    if (isPrefetchDue) {
-      isPrefetchDue = false;
-      await prefetchReferenceMedia().catch(markPrefetchDue);
+    if (hasNewRecords || hasMissingFiles) {
+      hasNewRecords = false;
+      const errors = await prefetchReferenceMedia();
+      hasMissingFiles = errors.length > 0;
+      status.setState({
+        isAwaitingReferenceMedia: hasNewRecords || !errors.every(isLostFile),
+      });
     }
     await pdfs.buildPendingPdfs();
   }
 
-  async function prefetchReferenceMedia(): Promise<void> {
-    for (const reference of await referenceMedia.listReferenceMedia()) {
-      if (!canSendRequests(context)) {
-        return markPrefetchDue();
+  /** Resolves to the errors that it met. One failed download does not stop the others. */
+  async function prefetchReferenceMedia(): Promise<unknown[]> {
+    const errors: unknown[] = [];
+    try {
+      for (const reference of await referenceMedia.listReferenceMedia()) {
+        assertCanSendRequests(context);
+        await media
+          .ensureDownloaded(reference)
+          .catch(error => errors.push(error));
       }
-      await media.ensureDownloaded(reference).catch(markPrefetchDue);
+    } catch (error) {
+      errors.push(error);
     }
+    return errors;
   }
 
   function markPrefetchDue(): void {
-    isPrefetchDue = true;
+    hasNewRecords = true;
+    status.setState({ isAwaitingReferenceMedia: true });
   }
 
   return { ...createSingleFlight(prepareForOffline), markPrefetchDue };
+}
+
+function isLostFile(error: unknown): boolean {
+  return error instanceof MediaUnavailableError && error.reason === 'lost';
 }

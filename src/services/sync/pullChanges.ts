@@ -7,21 +7,15 @@ import {
   writePullState,
   type PullState,
 } from './pullState';
-import type { SyncContext } from './syncContext';
+import type { LoopContext, SyncContext } from './syncContext';
 import { assertCanSendRequests } from './syncFailures';
 
-export interface PullOptions {
-  /** How many loops in a row have failed. */
-  failureCount: number;
-  onRecordsChanged(): void;
-}
-
-/** Pulls and merges pages until the server has no more. */
+/** Pulls and merges pages until the server has no more. `failureCount` extends the timeout. */
 export async function pullChanges(
-  context: SyncContext,
-  { failureCount, onRecordsChanged }: PullOptions,
+  context: LoopContext,
+  failureCount: number,
 ): Promise<void> {
-  const { database } = context;
+  const { database, onRecordsChanged } = context;
   let hasMore = true;
   while (hasMore) {
     const state = await database.runQuery(findPullState);

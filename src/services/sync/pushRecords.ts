@@ -8,7 +8,7 @@ import {
 import { getSyncTimeoutMs, isTransientFailure } from '../../domain/syncRetry';
 import { applyChange } from './applyChange';
 import { readBatch, type BatchItem } from './pushBatch';
-import { getDeviceTimestamp, type SyncContext } from './syncContext';
+import { getDeviceTimestamp, type LoopContext } from './syncContext';
 import {
   assertCanSendRequests,
   classifyError,
@@ -18,7 +18,7 @@ import {
 } from './syncFailures';
 
 /** Pushes records that are due, in queue order, until a batch fails for a transient reason. */
-export async function pushDueRecords(context: SyncContext): Promise<void> {
+export async function pushDueRecords(context: LoopContext): Promise<void> {
   const { database } = context;
   let ops = await database.runQuery(executor =>
     listDueRecordOps(executor, getDeviceTimestamp(context)),
@@ -36,7 +36,7 @@ export async function pushDueRecords(context: SyncContext): Promise<void> {
 
 /** Resolves to false after a transient failure. */
 async function pushBatch(
-  context: SyncContext,
+  context: LoopContext,
   items: BatchItem[],
 ): Promise<boolean> {
   try {
@@ -51,7 +51,7 @@ async function pushBatch(
   }
 }
 
-function isRefusal(context: SyncContext, error: unknown): boolean {
+function isRefusal(context: LoopContext, error: unknown): boolean {
   return (
     !isInterruption(context, error) && !isTransientFailure(classifyError(error))
   );
@@ -59,7 +59,7 @@ function isRefusal(context: SyncContext, error: unknown): boolean {
 
 /** The refusal of a whole request does not say which of its records caused it. */
 async function pushSeparately(
-  context: SyncContext,
+  context: LoopContext,
   items: BatchItem[],
 ): Promise<boolean> {
   for (const item of items) {
@@ -71,7 +71,7 @@ async function pushSeparately(
 }
 
 async function sendBatch(
-  context: SyncContext,
+  context: LoopContext,
   items: BatchItem[],
 ): Promise<void> {
   assertCanSendRequests(context);
@@ -96,7 +96,7 @@ function toPushOp({ op, payload }: BatchItem): PushOp {
 }
 
 async function applyResult(
-  context: SyncContext,
+  context: LoopContext,
   transaction: Executor,
   { op }: BatchItem,
   result: PushResult | undefined,
@@ -109,6 +109,7 @@ async function applyResult(
   const { record, receivedAt } = result;
   if (record !== null) {
     await applyChange(transaction, { entity: op.entity, record, receivedAt });
+    context.onRecordsChanged();
   } else if (receivedAt !== null) {
     await writeReceivedAt(transaction, op.entityId, receivedAt);
   }

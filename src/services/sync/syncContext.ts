@@ -12,6 +12,11 @@ export interface SyncContext extends ServiceContext {
   closeSignal: AbortSignal;
 }
 
+export interface LoopContext extends SyncContext {
+  /** Called when a version from the server changes a record on this device. */
+  onRecordsChanged(): void;
+}
+
 export function canSendRequests({ status, closeSignal }: SyncContext): boolean {
   const { isOffline, needsSignIn } = status.getState();
   return !isOffline && !needsSignIn && !closeSignal.aborted;

@@ -2,26 +2,30 @@ import {
   listDueMediaOps,
   listDueRecordOps,
 } from '../../database/repositories/syncOpRepository';
-import { pullChanges, type PullOptions } from './pullChanges';
+import { pullChanges } from './pullChanges';
 import { findPullState } from './pullState';
 import { readBatch } from './pushBatch';
 import { pushDueRecords } from './pushRecords';
-import { getDeviceTimestamp, type SyncContext } from './syncContext';
+import {
+  getDeviceTimestamp,
+  type LoopContext,
+  type SyncContext,
+} from './syncContext';
 import { uploadDueMedia } from './uploadMedia';
 
 /** Repeats media, records and pull until no op can be sent. A failed pull ends it. */
 export async function runSyncLoop(
-  context: SyncContext,
-  pullOptions: PullOptions,
+  context: LoopContext,
+  failureCount: number,
 ): Promise<void> {
   if (!(await context.database.runQuery(findPullState))) {
     // Without the epoch, a restore that follows an acknowledgement would go unnoticed.
-    await pullChanges(context, pullOptions);
+    await pullChanges(context, failureCount);
   }
   do {
     await uploadDueMedia(context);
     await pushDueRecords(context);
-    await pullChanges(context, pullOptions);
+    await pullChanges(context, failureCount);
   } while (await hasSendableOp(context));
 }
 

@@ -47,7 +47,7 @@ export function createSyncScheduler(
     status.setState({ isRunning: true });
     try {
       await restartOpsIfRequested();
-      await runSyncLoop(context, { failureCount, onRecordsChanged });
+      await runSyncLoop({ ...context, onRecordsChanged }, failureCount);
       await completeLoop(startedAt);
     } catch (error) {
       failLoop(error);

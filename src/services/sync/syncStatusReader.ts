@@ -33,6 +33,8 @@ export async function readInitialStatus(
     loopFailure: null,
     lastSyncedAt: null,
     clockSkewMs: 0,
+    // The app may have been killed during a prefetch.
+    isAwaitingReferenceMedia: true,
     upload: null,
   };
 }

@@ -63,21 +63,22 @@ class MediaStore:
     async def stage_file(self, remote_key: str, content: bytes) -> AsyncIterator[Path]:
         """Yield a flushed temporary file for `publish_file`, and remove it on failure."""
         partial_path = self._partial_directory / uuid4().hex
-        nonce = os.urandom(NONCE_BYTES)
-        # With `remote_key` as associated data, a file moved to another path fails to decrypt.
-        ciphertext = await asyncio.to_thread(
-            self._cipher.encrypt, nonce, content, remote_key.encode()
-        )
         try:
-            async with aiofiles.open(partial_path, "wb") as file:
-                await file.writelines([nonce, ciphertext])
-                await file.flush()
-                await asyncio.to_thread(os.fsync, file.fileno())
+            await asyncio.to_thread(self._write_encrypted_file, partial_path, remote_key, content)
             yield partial_path
         except Exception:
             with suppress(FileNotFoundError):
                 await aiofiles.os.remove(partial_path)
             raise
+
+    def _write_encrypted_file(self, path: Path, remote_key: str, content: bytes) -> None:
+        nonce = os.urandom(NONCE_BYTES)
+        # With `remote_key` as associated data, a file moved to another path fails to decrypt.
+        ciphertext = self._cipher.encrypt(nonce, content, remote_key.encode())
+        with path.open("wb") as file:
+            file.writelines([nonce, ciphertext])
+            file.flush()
+            os.fsync(file)
 
     async def publish_file(self, partial_path: Path, remote_key: str) -> None:
         await asyncio.to_thread(move_file_durably, partial_path, self._directory / remote_key)

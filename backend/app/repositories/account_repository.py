@@ -1,11 +1,15 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, exists, select, update
+from sqlalchemy import delete, exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.models import Account, DeletedAccount
+from app.repositories.statements import OWNER_ID, execute_statement
+
+SELECT_LAST_CURSOR = select(Account.last_cursor).where(Account.id == OWNER_ID)
+LOCK_LAST_CURSOR = SELECT_LAST_CURSOR.with_for_update(key_share=True)
 
 
 async def get_or_create_account(session: AsyncSession, email: str) -> Account:
@@ -24,20 +28,12 @@ async def find_email(session: AsyncSession, account_id: UUID) -> str | None:
 
 
 async def find_last_cursor(session: AsyncSession, account_id: UUID) -> datetime | None:
-    return await session.scalar(select(Account.last_cursor).where(Account.id == account_id))
+    return (await execute_statement(session, SELECT_LAST_CURSOR, owner_id=account_id)).scalar()
 
 
 async def lock_last_cursor(session: AsyncSession, account_id: UUID) -> datetime | None:
     """Serialise the account's pushes. FOR NO KEY UPDATE leaves its uploads unblocked."""
-    return await session.scalar(
-        select(Account.last_cursor).where(Account.id == account_id).with_for_update(key_share=True)
-    )
-
-
-async def set_last_cursor(session: AsyncSession, account_id: UUID, cursor: datetime) -> None:
-    await session.execute(
-        update(Account).where(Account.id == account_id).values(last_cursor=cursor)
-    )
+    return (await execute_statement(session, LOCK_LAST_CURSOR, owner_id=account_id)).scalar()
 
 
 async def delete_account(session: AsyncSession, account_id: UUID) -> None:

@@ -1,10 +1,15 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, func, insert, select, update
+from sqlalchemy import bindparam, delete, func, insert, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.models import Device
+from app.repositories.statements import OWNER_ID, execute_statement
+
+SELECT_LAST_SEEN_TIME = select(Device.last_seen_at).where(
+    Device.account_id == OWNER_ID, Device.id == bindparam("device_id")
+)
 
 
 async def create_device(session: AsyncSession, account_id: UUID, name: str) -> UUID:
@@ -15,9 +20,10 @@ async def create_device(session: AsyncSession, account_id: UUID, name: str) -> U
 async def find_last_seen_time(
     session: AsyncSession, account_id: UUID, device_id: UUID
 ) -> datetime | None:
-    return await session.scalar(
-        select(Device.last_seen_at).where(Device.account_id == account_id, Device.id == device_id)
+    result = await execute_statement(
+        session, SELECT_LAST_SEEN_TIME, owner_id=account_id, device_id=device_id
     )
+    return result.scalar()
 
 
 async def update_last_seen_time(session: AsyncSession, account_id: UUID, device_id: UUID) -> None:

@@ -6,23 +6,30 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.models import Media
+from app.repositories.statements import execute_statement
+
+INSERT_MEDIA = insert(Media)
+UPSERT_MEDIA = INSERT_MEDIA.on_conflict_do_update(
+    index_elements=[Media.account_id, Media.id],
+    set_={"is_intact": True, "checked_at": func.now()},
+    where=Media.sha256 == INSERT_MEDIA.excluded.sha256,
+).returning(Media.id)
 
 
 async def upsert_media(
     session: AsyncSession, account_id: UUID, media_id: UUID, sha256: str, mime: str, byte_count: int
 ) -> bool:
     """Insert or refresh the row and lock it. Return False if `media_id` has another hash."""
-    statement = (
-        insert(Media)
-        .values(account_id=account_id, id=media_id, sha256=sha256, mime=mime, byte_count=byte_count)
-        .on_conflict_do_update(
-            index_elements=[Media.account_id, Media.id],
-            set_={"is_intact": True, "checked_at": func.now()},
-            where=Media.sha256 == sha256,
-        )
-        .returning(Media.id)
+    result = await execute_statement(
+        session,
+        UPSERT_MEDIA,
+        account_id=account_id,
+        id=media_id,
+        sha256=sha256,
+        mime=mime,
+        byte_count=byte_count,
     )
-    return await session.scalar(statement) is not None
+    return result.scalar() is not None
 
 
 async def find_media(session: AsyncSession, account_id: UUID, media_id: UUID) -> Media | None:

@@ -5,15 +5,18 @@ from contextlib import asynccontextmanager
 from uuid import UUID
 
 from psycopg import AsyncConnection
-from sqlalchemy import func, select
+from sqlalchemy import Text, cast, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from app.repositories.statements import OWNER_ID, execute_statement
+
 CHANNEL = "account_changed"
+NOTIFY_ACCOUNT = select(func.pg_notify(CHANNEL, cast(OWNER_ID, Text)))
 
 
 async def notify_account(session: AsyncSession, account_id: UUID) -> None:
     """Notify every listener when the current transaction commits."""
-    await session.execute(select(func.pg_notify(CHANNEL, str(account_id))))
+    await execute_statement(session, NOTIFY_ACCOUNT, owner_id=account_id)
 
 
 @asynccontextmanager

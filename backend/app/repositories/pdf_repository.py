@@ -3,13 +3,9 @@ from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import func, select
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.models import Account, Media, Record, RecordPdf
-
-# RETURNING makes SQLAlchemy send all rows in one statement.
-INSERT_PDFS = insert(RecordPdf).on_conflict_do_nothing().returning(RecordPdf.media_id)
 
 
 class PdfReference(NamedTuple):
@@ -22,14 +18,6 @@ class PdfReceipt(NamedTuple):
     received_at: datetime
     record_payload: str
     issuer_email: str
-
-
-async def add_pdfs(session: AsyncSession, account_id: UUID, pdfs: list[PdfReference]) -> None:
-    connection = await session.connection()
-    await connection.execute(
-        INSERT_PDFS,
-        [{"account_id": account_id, **pdf._asdict()} for pdf in pdfs],
-    )
 
 
 async def list_pdfs(

@@ -1,13 +1,12 @@
-from collections.abc import Collection
 from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import Executable, Uuid, bindparam, func, literal_column, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.models import Record
+from app.repositories.statements import OWNER_ID, execute_statement, unnest_parameter
 from app.schemas.records import Entity
 
 
@@ -22,13 +21,17 @@ class StoredRecord(NamedTuple):
     rental_id: UUID | None
 
 
-# The statements of push and pull are built once, since building one is slow.
 SELECT_RECORDS = select(*Record.__table__.c[StoredRecord._fields]).where(
-    Record.account_id == bindparam("account_id")
+    Record.account_id == OWNER_ID
 )
-SELECT_RECORDS_BY_ID = SELECT_RECORDS.where(
-    Record.id == any_(bindparam("record_ids", type_=ARRAY(Uuid)))
+
+# LATERAL with LIMIT forces one primary-key lookup for each id. Given `id = ANY(...)`, the planner
+# scans the whole account whenever the table's statistics predate that account's records.
+REQUESTED_IDS = select(unnest_parameter("record_ids", Uuid()).label("id")).subquery()
+REQUESTED_RECORD = (
+    SELECT_RECORDS.where(Record.id == REQUESTED_IDS.c.id).limit(literal_column("1")).lateral()
 )
+SELECT_RECORDS_BY_ID = select(REQUESTED_RECORD).join_from(REQUESTED_IDS, REQUESTED_RECORD, true())
 
 PAGE_CANDIDATES = (
     SELECT_RECORDS.add_columns(
@@ -51,30 +54,19 @@ SELECT_PAGE = (
     .order_by(PAGE_CANDIDATES.c.server_updated_at)
 )
 
-INSERT_RECORD = insert(Record)
-# RETURNING makes SQLAlchemy send all rows in one statement.
-UPSERT_RECORDS = INSERT_RECORD.on_conflict_do_update(
-    index_elements=[Record.account_id, Record.id],
-    set_={
-        name: INSERT_RECORD.excluded[name]
-        for name in ("payload", "server_updated_at", "received_at", "rental_id")
-    },
-).returning(Record.id)
+
+async def fetch_records(
+    session: AsyncSession, statement: Executable, **parameters: object
+) -> list[StoredRecord]:
+    result = await execute_statement(session, statement, **parameters)
+    return [StoredRecord(*row) for row in result.all()]
 
 
 async def list_records_by_id(
     session: AsyncSession, account_id: UUID, record_ids: list[UUID]
 ) -> list[StoredRecord]:
-    parameters = {"account_id": account_id, "record_ids": record_ids}
-    return [StoredRecord(*row) for row in await session.execute(SELECT_RECORDS_BY_ID, parameters)]
-
-
-async def upsert_records(
-    session: AsyncSession, account_id: UUID, records: Collection[StoredRecord]
-) -> None:
-    connection = await session.connection()
-    await connection.execute(
-        UPSERT_RECORDS, [{"account_id": account_id, **record._asdict()} for record in records]
+    return await fetch_records(
+        session, SELECT_RECORDS_BY_ID, owner_id=account_id, record_ids=record_ids
     )
 
 
@@ -82,13 +74,14 @@ async def list_records_after(
     session: AsyncSession, account_id: UUID, cursor: datetime, max_count: int, max_bytes: int
 ) -> list[StoredRecord]:
     """Return records in cursor order within both limits, and at least one if any exists."""
-    parameters = {
-        "account_id": account_id,
-        "cursor": cursor,
-        "max_count": max_count,
-        "max_bytes": max_bytes,
-    }
-    return [StoredRecord(*row) for row in await session.execute(SELECT_PAGE, parameters)]
+    return await fetch_records(
+        session,
+        SELECT_PAGE,
+        owner_id=account_id,
+        cursor=cursor,
+        max_count=max_count,
+        max_bytes=max_bytes,
+    )
 
 
 async def count_records(session: AsyncSession, account_id: UUID) -> int:
@@ -101,5 +94,4 @@ async def list_signed_records(
     session: AsyncSession, account_id: UUID, rental_id: UUID
 ) -> list[StoredRecord]:
     statement = SELECT_RECORDS.where(Record.rental_id == rental_id).order_by(Record.id)
-    rows = await session.execute(statement, {"account_id": account_id})
-    return [StoredRecord(*row) for row in rows]
+    return await fetch_records(session, statement, owner_id=account_id)

@@ -4,12 +4,7 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.errors import AccountDeletedError, OpRejectedError
-from app.repositories import (
-    account_repository,
-    notification_repository,
-    pdf_repository,
-    record_repository,
-)
+from app.repositories import account_repository, push_repository, record_repository
 from app.schemas.base import JsonObject
 from app.schemas.sync import OpResult, RejectedOp
 from app.services.op_validation import ValidOp, validate_op
@@ -34,7 +29,9 @@ async def apply_ops(
                 results[index] = batch.apply_op(op)
             except OpRejectedError as error:
                 results[index] = build_rejection(op.id, error)
-        await save_batch(session, account_id, batch)
+        await push_repository.save_changes(
+            session, account_id, batch.changed_records.values(), batch.pdfs, batch.last_cursor
+        )
 
     return [results[index] for index in range(len(raw_ops))]
 
@@ -51,12 +48,3 @@ async def start_batch(session: AsyncSession, account_id: UUID, record_ids: list[
     stored_records = await record_repository.list_records_by_id(session, account_id, record_ids)
     # In the session's time zone, adding to a cursor would be wrong when summer time ends.
     return PushBatch(stored_records, last_cursor.astimezone(UTC), datetime.now(UTC))
-
-
-async def save_batch(session: AsyncSession, account_id: UUID, batch: PushBatch) -> None:
-    if batch.changed_records:
-        await record_repository.upsert_records(session, account_id, batch.changed_records.values())
-        await account_repository.set_last_cursor(session, account_id, batch.last_cursor)
-        await notification_repository.notify_account(session, account_id)
-    if batch.pdfs:
-        await pdf_repository.add_pdfs(session, account_id, batch.pdfs)

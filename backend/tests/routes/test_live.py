@@ -55,6 +55,18 @@ async def test_push_does_not_hint_another_account(api_process, client, other_acc
             await receive_message(socket, timeout_seconds=1)
 
 
+async def test_push_that_changes_nothing_sends_no_hint(api_process, client):
+    renter = build_renter()
+    async with open_socket(api_process, client) as socket:
+        await push_record(client, "renter", renter)
+        await receive_message(socket)
+
+        await push_record(client, "renter", renter)
+
+        with pytest.raises(TimeoutError):
+            await receive_message(socket, timeout_seconds=1)
+
+
 async def test_reconnected_listener_hints_its_sockets(api_process, client, database):
     async with open_socket(api_process, client) as socket:
         database.execute(

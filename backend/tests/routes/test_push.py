@@ -163,6 +163,14 @@ async def test_ops_on_one_record_apply_in_order(client):
     assert [result["record"] for result in results] == [None, None, second]
 
 
+async def test_batch_with_line_breaks_in_its_text_is_pulled_unchanged(client):
+    reports = [build_signed_report(remarks=remarks) for remarks in ("a\nb", "c\r\n", "\u2028")]
+
+    await push_ops(client, [build_op("report", report) for report in reports])
+
+    assert await pull_records(client) == reports
+
+
 async def test_draft_has_no_receipt_time(client):
     assert (await push_record(client, "report", build_draft()))["receivedAt"] is None
 

@@ -67,7 +67,7 @@ export function useVehicleForm(mode: VehicleFormMode, isForRental: boolean) {
     if (mode.kind === 'duplicate') {
       return fleet.duplicateVehicle(vehicle.id, input);
     }
-    // The field can show a signed reading. Storing it as typed would outlast an addendum that corrects it.
+    // An untouched field can hold a signed reading. Stored in `odometerKm`, no addendum could lower it.
     const { odometerKm } = dirtyFields.odometerKm ? input : vehicle;
     await fleet.updateVehicle(vehicle.id, { ...input, odometerKm });
     return vehicle.id;

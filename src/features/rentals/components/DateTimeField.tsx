@@ -4,6 +4,7 @@ import type { IconName } from '../../../shared/components/Icon';
 import { SelectField } from '../../../shared/components/SelectField';
 import { useDeviceTime } from '../../../shared/hooks/useDeviceTime';
 import { useSheet } from '../../../shared/hooks/useSheet';
+import { useToday } from '../../../shared/hooks/useToday';
 
 interface DateTimeFieldProps extends FieldProps {
   icon: IconName;
@@ -19,8 +20,8 @@ export function DateTimeField({
   onChange,
   ...fieldProps
 }: DateTimeFieldProps) {
-  const { getNow, formatTime, toDeviceWallTime, fromDeviceWallTime } =
-    useDeviceTime();
+  const { formatTime, toDeviceWallTime, fromDeviceWallTime } = useDeviceTime();
+  const today = useToday();
   const { openSheet, sheetProps } = useSheet();
 
   return (
@@ -33,7 +34,7 @@ export function DateTimeField({
       <DateTimeSheet
         {...sheetProps}
         title={fieldProps.label}
-        today={toDeviceWallTime(getNow()).date}
+        today={today}
         minDate={minDate}
         value={toDeviceWallTime(timestamp)}
         onSelect={wallTime => onChange(fromDeviceWallTime(wallTime))}

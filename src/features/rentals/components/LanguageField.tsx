@@ -7,7 +7,7 @@ import { SelectField } from '../../../shared/components/SelectField';
 import { useSheet } from '../../../shared/hooks/useSheet';
 import { LanguageSheet } from '../../../shared/pickers/LanguageSheet';
 
-export function LanguageField() {
+export function LanguageField({ hasDraft }: { hasDraft: boolean }) {
   const { t } = useTranslation();
   const { openSheet, sheetProps } = useSheet();
   const { field } = useController<RentalFormValues, 'language'>({
@@ -20,7 +20,11 @@ export function LanguageField() {
         label={t('rentals.language')}
         icon="translate"
         value={LANGUAGE_NAMES[field.value]}
-        hint={t('rentals.form.languageHint')}
+        hint={
+          hasDraft
+            ? t('rentals.form.draftLanguageHint')
+            : t('rentals.form.languageHint')
+        }
         onPress={openSheet}
       />
       <LanguageSheet

@@ -36,6 +36,7 @@ export function RentalForm({
     errors.endAt
   );
   const hasReport = source.reports.length > 0;
+  const hasDraft = source.reports.some(({ status }) => status === 'draft');
 
   // A text field with an error takes the focus. These fields cannot, and are at the top.
   useEffect(() => {
@@ -63,7 +64,7 @@ export function RentalForm({
         )}
         <PeriodFields isNewRental={!rentalId} />
         <DepositFields reports={source.reports} />
-        <LanguageField />
+        <LanguageField hasDraft={hasDraft} />
         <OwnRateFields defaultRates={source.defaultRates} />
         <FormTextField
           control={form.control}

@@ -35,7 +35,7 @@ export function RenterField({ routeRenterId, disabled }: RenterFieldProps) {
   );
   useCreatedRecord(routeRenterId, field.onChange);
 
-  /** A name that was searched for in vain need not be typed again. */
+  /** Prefills the name from `searchTerm`, unless that is an e-mail address or a number. */
   function openRenterForm(searchTerm = ''): void {
     navigation.navigate('RenterForm', {
       isForRental: true,

@@ -58,7 +58,7 @@ export function useRentalFormSource({
     };
   }
 
-  // The route's key outlasts a change of `params`, so a new renter does not remount the form.
+  // `key` is constant when `params` change, so a new renter does not remount the form.
   return useLiveQuery(['rentalForm', key], () =>
     params.rentalId ? rentals.getRental(params.rentalId) : proposeRental(),
   );

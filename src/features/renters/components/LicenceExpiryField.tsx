@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { formatCalendarDate } from '../../../i18n/dateFormat';
 import { DateSheet } from '../../../shared/components/DateSheet';
 import { SelectField } from '../../../shared/components/SelectField';
-import { useDeviceTime } from '../../../shared/hooks/useDeviceTime';
 import { useLanguage } from '../../../shared/hooks/useLanguage';
 import { useSheet } from '../../../shared/hooks/useSheet';
+import { useToday } from '../../../shared/hooks/useToday';
 
 interface LicenceExpiryFieldProps {
   date: string | null;
@@ -18,7 +18,7 @@ export function LicenceExpiryField({
 }: LicenceExpiryFieldProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { getNow, toDeviceWallTime } = useDeviceTime();
+  const today = useToday();
   const { openSheet, sheetProps } = useSheet();
   const label = t('renters.field.licenceExpiry');
 
@@ -34,7 +34,7 @@ export function LicenceExpiryField({
       <DateSheet
         {...sheetProps}
         title={label}
-        today={toDeviceWallTime(getNow()).date}
+        today={today}
         value={date}
         onSelect={onChange}
         onClear={() => onChange(null)}

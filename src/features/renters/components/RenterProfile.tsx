@@ -8,8 +8,8 @@ import { Avatar } from '../../../shared/components/Avatar';
 import { Banner } from '../../../shared/components/Banner';
 import { FieldValueList } from '../../../shared/components/FieldValueList';
 import { SectionHeader } from '../../../shared/components/SectionHeader';
-import { useDeviceTime } from '../../../shared/hooks/useDeviceTime';
 import { useLanguage } from '../../../shared/hooks/useLanguage';
+import { useToday } from '../../../shared/hooks/useToday';
 import type { Theme } from '../../../shared/theme/theme';
 import { useThemedStyles } from '../../../shared/theme/ThemeProvider';
 import { ContactButtons } from './ContactButtons';
@@ -20,13 +20,12 @@ export function RenterProfile({ summary }: { summary: RenterSummary }) {
   const { t } = useTranslation();
   const language = useLanguage();
   const styles = useThemedStyles(createStyles);
-  const { getNow, toDeviceWallTime } = useDeviceTime();
+  const today = useToday();
   const { renter, rentalCount } = summary;
   const { licenceExpiry } = renter;
   const expiryText =
     licenceExpiry && formatCalendarDate(licenceExpiry, 'date', language);
-  const isLicenceExpired =
-    licenceExpiry !== null && licenceExpiry < toDeviceWallTime(getNow()).date;
+  const isLicenceExpired = licenceExpiry !== null && licenceExpiry < today;
 
   return (
     <View style={styles.profile}>

@@ -1,5 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { estimateTextWidth, findLongestWord } from '../theme/textWidth';
 import type { Theme, Tone } from '../theme/theme';
 import { useTheme, useThemedStyles } from '../theme/ThemeProvider';
@@ -36,13 +37,17 @@ export function SegmentedControl<Value extends string>({
   const theme = useTheme();
   const styles = useThemedStyles(createStyles);
   const { fontScale } = useWindowDimensions();
+  // Four labels fit on one line of a narrow phone only at the smaller size.
+  const labelVariant =
+    useIsNarrowWindow() && options.length > 3 ? 'pill' : 'segment';
 
   function renderSegment(option: Segment<Value>) {
     const { label, icon, tone = 'primary' } = option;
     const isSelected = option.value === value;
     const contentTone = isSelected ? 'onPrimary' : 'neutral';
     const labelWidth =
-      estimateTextWidth(findLongestWord(label), 'segment', theme) * fontScale;
+      estimateTextWidth(findLongestWord(label), labelVariant, theme) *
+      fontScale;
     const minWidth = Math.max(
       theme.size.touchTarget,
       labelWidth + (icon ? theme.size.icon : 0) + theme.spacing.md,
@@ -66,7 +71,7 @@ export function SegmentedControl<Value extends string>({
         >
           {icon && <Icon name={icon} size={ICON_SIZE} tone={contentTone} />}
           <AppText
-            variant="segment"
+            variant={labelVariant}
             tone={contentTone}
             align="center"
             style={styles.label}

@@ -4,6 +4,7 @@ import type { Theme } from './theme';
 const CHARACTER_WIDTH_EM = {
   label: 0.79,
   segment: 0.6,
+  pill: 0.6,
   reading: 0.49,
   heading: 0.65,
   title: 0.6,

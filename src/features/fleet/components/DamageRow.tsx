@@ -32,9 +32,7 @@ export function DamageRow({ event }: { event: DamageEvent }) {
     <ListRow
       chevron
       title={translateZoneName(event.zoneName, language)}
-      leading={
-        <PhotoThumbnail photo={event.photo} plate={event.plate} size="medium" />
-      }
+      leading={<PhotoThumbnail photo={event.photo} plate={event.plate} />}
       onPress={() => navigation.navigate('Rental', { rentalId })}
     >
       {note !== '' && (

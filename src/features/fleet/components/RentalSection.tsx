@@ -9,7 +9,7 @@ import type { VehicleDetails } from '../hooks/useVehicleDetails';
 export function RentalSection({ details }: { details: VehicleDetails }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { vehicle, latestRentals, rentalCount } = details;
+  const { vehicle, nearestRentals, rentalCount } = details;
   const seeAllAction = {
     label: t('fleet.seeAll', { totalCount: rentalCount }),
     accessibilityLabel: t('fleet.seeAllRentals'),
@@ -24,10 +24,10 @@ export function RentalSection({ details }: { details: VehicleDetails }) {
     <>
       <SectionHeader
         title={t('domain.tab.rentals')}
-        action={rentalCount > latestRentals.length ? seeAllAction : undefined}
+        action={rentalCount > nearestRentals.length ? seeAllAction : undefined}
       />
       <CardList>
-        {latestRentals.map(summary => (
+        {nearestRentals.map(summary => (
           <RentalRow
             key={summary.rental.id}
             summary={summary}

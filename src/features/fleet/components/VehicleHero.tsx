@@ -24,10 +24,10 @@ export function VehicleHero({ details }: { details: VehicleDetails }) {
   return (
     <Thumbnail size="cover" uri={photoUri ?? coverUri}>
       <View style={styles.badges}>
-        <Plate plate={vehicle.plate} />
         <View style={styles.availability}>
           <AvailabilityPill summary={details} />
         </View>
+        <Plate plate={vehicle.plate} />
       </View>
     </Thumbnail>
   );
@@ -35,16 +35,9 @@ export function VehicleHero({ details }: { details: VehicleDetails }) {
 
 function createStyles({ color, radius, spacing }: Theme) {
   return StyleSheet.create({
-    badges: {
-      marginTop: 'auto',
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'center',
-      justifyContent: 'space-between',
-      gap: spacing.xs,
-      padding: spacing.sm,
-    },
+    badges: { flex: 1, justifyContent: 'space-between', padding: spacing.sm },
     availability: {
+      alignSelf: 'flex-end',
       maxWidth: '100%',
       borderRadius: radius.round,
       backgroundColor: color.surface,

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { joinParts } from '../../../domain/text';
 import { translateZoneName } from '../../../i18n/domainText';
 import { formatItemQuantity } from '../../../i18n/vehicleText';
 import type { ZoneCondition } from '../../../services/fleet/conditionService';
@@ -28,7 +29,10 @@ export function ZoneConditionRow({ condition, plate }: ZoneConditionRowProps) {
   return (
     <ListRow
       title={title}
-      subtitle={itemNames.join(', ') || t('fleet.equipment.none')}
+      subtitle={
+        joinParts([knownDamage?.note, itemNames.join(', ')], '\n') ||
+        t('fleet.equipment.none')
+      }
       leading={
         photo ? (
           <PhotoThumbnail photo={photo} plate={plate} />

@@ -1,16 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import type { RenterSummary } from '../../../domain/summaries';
-import { joinParts } from '../../../domain/text';
+import type { Renter } from '../../../domain/entities/renter';
 import { AppText } from '../../../shared/components/AppText';
 import { Avatar } from '../../../shared/components/Avatar';
 import { ListRow } from '../../../shared/components/ListRow';
 import { useStackNavigation } from '../../../shared/hooks/useStackNavigation';
 
-export function RenterRow({ summary }: { summary: RenterSummary }) {
+export function RenterRow({ renter }: { renter: Renter }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { renter, rentalCount } = summary;
 
   return (
     <ListRow
@@ -20,10 +18,7 @@ export function RenterRow({ summary }: { summary: RenterSummary }) {
       onPress={() => navigation.navigate('Renter', { renterId: renter.id })}
     >
       <AppText variant="secondary" numberOfLines={1}>
-        {joinParts([
-          rentalCount > 0 && t('rentals.count', { count: rentalCount }),
-          renter.email || renter.phone || t('renters.noContact'),
-        ])}
+        {renter.email || renter.phone || t('renters.noContact')}
       </AppText>
     </ListRow>
   );

@@ -51,9 +51,9 @@ export function RenterListScreen() {
         query={query}
         hasFloatingButton={hasRenters}
         getKey={({ renter }) => renter.id}
-        renderItem={(summary, index, summaries) => (
+        renderItem={({ renter }, index, summaries) => (
           <CardListItem index={index} itemCount={summaries.length}>
-            <RenterRow summary={summary} />
+            <RenterRow renter={renter} />
           </CardListItem>
         )}
         emptyState={

@@ -16,7 +16,7 @@ const FRAME_PATH =
   'M20 32v-6a6 6 0 0 1 6-6h6M68 20h6a6 6 0 0 1 6 6v6M80 68v6a6 6 0 0 1-6 6h-6M32 80h-6a6 6 0 0 1-6-6v-6';
 /** Everything outside the frame. It extends past the view box to fill a view of any shape. */
 const MASK_PATH =
-  'M-200-200h500v500h-500zM26 20h48a6 6 0 0 1 6 6v48a6 6 0 0 1-6 6H26a6 6 0 0 1-6-6V26a6 6 0 0 1 6-6z';
+  'M-200-200h500v500h-500zM26 22h48a4 4 0 0 1 4 4v48a4 4 0 0 1-4 4H26a4 4 0 0 1-4-4V26a4 4 0 0 1 4-4z';
 
 interface ScanViewfinderProps {
   session: CameraSession;

@@ -130,6 +130,31 @@ export class Phone {
     }
   }
 
+  /** A string `name` must match the whole accessible name. */
+  pressControl(
+    name: string | RegExp,
+    role: 'button' | 'radio' | 'switch' | 'tab' = 'button',
+  ): Promise<void> {
+    return this.page.getByRole(role, { name, exact: true }).click();
+  }
+
+  typeText(label: string, text: string): Promise<void> {
+    return this.page
+      .getByLabel(label, { exact: true })
+      .filter({ visible: true })
+      .fill(text);
+  }
+
+  /** Waits for the last visible element that reads `text`, and scrolls to it first. */
+  async captureScreenAt(name: string, text: string): Promise<void> {
+    await this.page
+      .getByText(text, { exact: true })
+      .filter({ visible: true })
+      .last()
+      .scrollIntoViewIfNeeded();
+    await this.captureScreen(name);
+  }
+
   captureScreen(name: string): Promise<void> {
     return captureScreen(this.page, name, this.language);
   }

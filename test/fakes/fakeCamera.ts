@@ -5,6 +5,7 @@ import type {
   CameraPermission,
   CameraViewProps,
   QrScannerViewProps,
+  ViewfinderProps,
 } from '../../src/interfaces/Camera';
 import type { FakeFileStore } from './fakeFileStore';
 import { encodeFakeImage } from './fakeImageProcessor';
@@ -12,14 +13,10 @@ import { encodeFakeImage } from './fakeImageProcessor';
 export function createFakeCamera(fileStore: FakeFileStore) {
   const mountedScanners = new Set<QrScannerViewProps>();
 
-  function CameraView({ ref, isActive, onReady }: CameraViewProps): ReactNode {
-    useImperativeHandle(ref, () => ({
-      capturePhoto: async () =>
-        fileStore.addFile(
-          'capture.jpg',
-          camera.queuedPhotos.shift() ?? encodeFakeImage(),
-        ),
-    }));
+  function useViewfinder({ isActive, isTorchOn, onReady }: ViewfinderProps) {
+    useEffect(() => {
+      camera.isTorchOn = isTorchOn;
+    }, [isTorchOn]);
     useEffect(() => {
       camera.isActive = isActive;
       if (isActive) {
@@ -30,10 +27,22 @@ export function createFakeCamera(fileStore: FakeFileStore) {
       };
       // eslint-disable-next-line react-hooks/exhaustive-deps -- a real camera reports readiness once for each start
     }, [isActive]);
+  }
+
+  function CameraView({ ref, ...viewfinderProps }: CameraViewProps): ReactNode {
+    useViewfinder(viewfinderProps);
+    useImperativeHandle(ref, () => ({
+      capturePhoto: async () =>
+        fileStore.addFile(
+          'capture.jpg',
+          camera.queuedPhotos.shift() ?? encodeFakeImage(),
+        ),
+    }));
     return null;
   }
 
   function QrScannerView(props: QrScannerViewProps) {
+    useViewfinder(props);
     useEffect(() => {
       mountedScanners.add(props);
       return () => {
@@ -49,6 +58,7 @@ export function createFakeCamera(fileStore: FakeFileStore) {
     frameOrientation: 'portrait' as const,
     permission: 'granted' as CameraPermission,
     isActive: false,
+    isTorchOn: false,
     /** The next captures. A unique fake image is used when this is empty. */
     queuedPhotos: [] as Buffer[],
 

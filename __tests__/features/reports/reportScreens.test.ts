@@ -82,6 +82,17 @@ describe('a signed report', () => {
     expectTexts('Received by the server', '5 June 2027, 10:03');
   });
 
+  it("shows a check-out's balance in its readings and in its settlement", async () => {
+    await completeReport(phone, rentalId);
+    const reportId = await completeReport(phone, rentalId, 'checkout', {
+      fuelEighths: 5,
+    });
+
+    await launchAt('Report', reportId);
+
+    expect(screen.getAllByText('€1,407.00')).toHaveLength(2);
+  });
+
   it('shows that it was sent', async () => {
     await launchAt('Report', await completeReport(phone, rentalId));
     expectTexts('Not sent to the renter yet');

@@ -1,20 +1,23 @@
 import type { ReportDocument } from '../../domain/entities/report';
 import { convertEighthsToLitres } from '../../domain/fuel';
+import { joinParts } from '../../domain/text';
 import { getFuelLabel } from '../../i18n/domainText';
 import {
   formatEighths,
   formatLitres,
-  formatMoney,
   formatNumber,
 } from '../../i18n/numberFormat';
+import { describeBalance } from '../../i18n/settlementText';
 import { StatRow } from '../components/StatRow';
 import { StatTile } from '../components/StatTile';
 import { useTextContext } from './useTextContext';
 
 export function ReadingStats({ document }: { document: ReportDocument }) {
-  const { t, language } = useTextContext(document);
-  const { odometerKm, fuelEighths, depositCents, vehicle, rental } = document;
+  const context = useTextContext(document);
+  const { t, language } = context;
+  const { odometerKm, fuelEighths, type, vehicle } = document;
   const litres = convertEighthsToLitres(fuelEighths, vehicle);
+  const balance = describeBalance(document, context);
 
   return (
     <StatRow>
@@ -30,8 +33,16 @@ export function ReadingStats({ document }: { document: ReportDocument }) {
       />
       <StatTile
         label={t('domain.deposit')}
-        value={formatMoney(depositCents, rental.currency, language)}
-        caption={t('pdf.held')}
+        value={balance.amount}
+        caption={
+          type === 'checkin'
+            ? t('pdf.held')
+            : joinParts([
+                balance.label,
+                balance.isProvisional && t('domain.estimateToFollow'),
+              ])
+        }
+        tone={balance.isDue ? 'danger' : undefined}
       />
     </StatRow>
   );

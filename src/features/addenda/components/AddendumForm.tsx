@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -10,8 +9,8 @@ import type { ReportDocument } from '../../../domain/entities/report';
 import { joinParts } from '../../../domain/text';
 import { formatKilometres } from '../../../i18n/numberFormat';
 import { Button } from '../../../shared/components/Button';
-import { ButtonRow } from '../../../shared/components/ButtonRow';
-import { ConfirmSheet } from '../../../shared/components/ConfirmSheet';
+import { CardList } from '../../../shared/components/CardList';
+import { DestructiveRow } from '../../../shared/components/DestructiveRow';
 import { FormTextField } from '../../../shared/components/FormTextField';
 import { Notice } from '../../../shared/components/Notice';
 import { Pill } from '../../../shared/components/Pill';
@@ -37,7 +36,6 @@ export function AddendumForm({ report, draft }: AddendumFormProps) {
     reportId,
     draft,
   );
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const hasContent = !isAddendumDraftEmpty(draft);
 
   return (
@@ -54,16 +52,11 @@ export function AddendumForm({ report, draft }: AddendumFormProps) {
         />
       }
       footer={
-        <ButtonRow>
-          {hasContent && (
-            <Button
-              variant="secondary"
-              label={t('common.discard')}
-              onPress={() => setIsConfirmingDiscard(true)}
-            />
-          )}
-          <Button label={t('addenda.reviewAndSign')} onPress={openSigning} />
-        </ButtonRow>
+        <Button
+          icon="draw"
+          label={t('addenda.reviewAndSign')}
+          onPress={openSigning}
+        />
       }
     >
       <Notice icon="lock-outline" message={t('addenda.introduction')} />
@@ -101,16 +94,20 @@ export function AddendumForm({ report, draft }: AddendumFormProps) {
         inputMode="numeric"
         enterKeyHint="done"
       />
-      <ConfirmSheet
-        visible={isConfirmingDiscard}
-        onClose={() => setIsConfirmingDiscard(false)}
-        destructive
-        title={t('addenda.discard.title')}
-        message={t('addenda.discard.message')}
-        confirmLabel={t('addenda.discard.confirm')}
-        cancelLabel={t('common.keepEditing')}
-        onConfirm={discardDraft}
-      />
+      {hasContent && (
+        <CardList>
+          <DestructiveRow
+            label={t('common.discard')}
+            confirmation={{
+              title: t('addenda.discard.title'),
+              message: t('addenda.discard.message'),
+              confirmLabel: t('addenda.discard.confirm'),
+              cancelLabel: t('common.keepEditing'),
+            }}
+            onConfirm={discardDraft}
+          />
+        </CardList>
+      )}
     </Screen>
   );
 }

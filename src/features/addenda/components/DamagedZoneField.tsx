@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ZoneEntry } from '../../../domain/entities/reportEntries';
@@ -6,6 +5,7 @@ import { translateZoneName } from '../../../i18n/domainText';
 import { OptionSheet } from '../../../shared/components/OptionSheet';
 import { SelectField } from '../../../shared/components/SelectField';
 import { useLanguage } from '../../../shared/hooks/useLanguage';
+import { useSheet } from '../../../shared/hooks/useSheet';
 
 interface DamagedZoneFieldProps {
   zoneEntries: ZoneEntry[];
@@ -20,7 +20,7 @@ export function DamagedZoneField({
 }: DamagedZoneFieldProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const [isChoosing, setIsChoosing] = useState(false);
+  const { openSheet, sheetProps } = useSheet();
   const zoneOptions = zoneEntries.map(entry => ({
     value: entry.zoneId,
     label: translateZoneName(entry.zoneNameSnapshot, language),
@@ -33,11 +33,10 @@ export function DamagedZoneField({
         hint={t('addenda.zone.hint')}
         value={zoneOptions.find(option => option.value === zoneId)?.label}
         placeholder={t('addenda.zone.none')}
-        onPress={() => setIsChoosing(true)}
+        onPress={openSheet}
       />
       <OptionSheet
-        visible={isChoosing}
-        onClose={() => setIsChoosing(false)}
+        {...sheetProps}
         title={t('addenda.zone.title')}
         options={[
           { value: null, label: t('addenda.zone.none') },

@@ -78,11 +78,11 @@ export function useAddendumForm(reportId: string, draft: AddendumDraft) {
     }),
   );
 
-  const { runAction: discardDraft } = useAction(async () => {
+  async function discardDraft(): Promise<void> {
     await addenda.discardDraft(reportId);
     navigation.goBack();
     showToast(t('addenda.discard.done'));
-  });
+  }
 
   return { control, openSigning, discardDraft };
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ReportDetails } from '../../../services/reports/reportService';
@@ -8,6 +7,7 @@ import { ButtonRow } from '../../../shared/components/ButtonRow';
 import { ConfirmSheet } from '../../../shared/components/ConfirmSheet';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { Screen } from '../../../shared/components/Screen';
+import { useSheet } from '../../../shared/hooks/useSheet';
 import { ReportContent } from '../../../shared/report/ReportContent';
 import { useDraftActions } from '../hooks/useDraftActions';
 import { ReportHeader } from './ReportHeader';
@@ -17,7 +17,7 @@ export function DraftReportView({ details }: { details: ReportDetails }) {
   const { t } = useTranslation();
   const { report, document } = details;
   const { continueDraft, deleteDraft } = useDraftActions(report.id);
-  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const { openSheet, sheetProps } = useSheet();
   const header = <ReportHeader details={details} />;
 
   if (report.deleted) {
@@ -41,7 +41,7 @@ export function DraftReportView({ details }: { details: ReportDetails }) {
             variant="secondary"
             tone="danger"
             label={t('common.delete')}
-            onPress={() => setIsConfirmingDeletion(true)}
+            onPress={openSheet}
           />
           <Button label={t('reports.draft.continue')} onPress={continueDraft} />
         </ButtonRow>
@@ -58,8 +58,7 @@ export function DraftReportView({ details }: { details: ReportDetails }) {
         }
       />
       <ConfirmSheet
-        visible={isConfirmingDeletion}
-        onClose={() => setIsConfirmingDeletion(false)}
+        {...sheetProps}
         destructive
         title={t('reports.draft.deleteTitle', {
           vehicle: document.vehicle.name,

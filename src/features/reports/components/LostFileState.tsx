@@ -1,13 +1,13 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '../../../shared/components/ConfirmSheet';
 import { EmptyState } from '../../../shared/components/EmptyState';
+import { useSheet } from '../../../shared/hooks/useSheet';
 import type { PdfBuild } from '../hooks/usePdfBuild';
 
 export function LostFileState({ build }: { build: PdfBuild }) {
   const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const { openSheet, sheetProps } = useSheet();
 
   return (
     <>
@@ -18,7 +18,7 @@ export function LostFileState({ build }: { build: PdfBuild }) {
         message={t('reports.pdf.lost.message')}
         action={{
           label: t('reports.pdf.lost.action'),
-          onPress: () => setIsConfirming(true),
+          onPress: openSheet,
         }}
         secondaryAction={{
           label: t('common.retry'),
@@ -26,8 +26,7 @@ export function LostFileState({ build }: { build: PdfBuild }) {
         }}
       />
       <ConfirmSheet
-        visible={isConfirming}
-        onClose={() => setIsConfirming(false)}
+        {...sheetProps}
         title={t('reports.pdf.lost.confirmTitle')}
         message={t('reports.pdf.lost.confirmMessage')}
         confirmLabel={t('reports.pdf.create')}

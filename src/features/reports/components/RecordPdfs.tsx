@@ -9,6 +9,7 @@ import { Pill } from '../../../shared/components/Pill';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
+import { useIsNarrowWindow } from '../../../shared/hooks/useIsNarrowWindow';
 import { useStackNavigation } from '../../../shared/hooks/useStackNavigation';
 import { RecordStatusPill } from '../../../shared/report/RecordStatusPill';
 import { SendActions } from '../../../shared/report/SendActions';
@@ -25,6 +26,7 @@ interface RecordPdfsProps {
 export function RecordPdfs({ record, initialKind }: RecordPdfsProps) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const isNarrow = useIsNarrowWindow();
   const pdfs = useRecordPdfs(record, initialKind);
   const { target, share } = pdfs;
   const { vehicle } = record.signedContent;
@@ -69,7 +71,7 @@ export function RecordPdfs({ record, initialKind }: RecordPdfsProps) {
   const shareButton = (
     <Button
       variant="secondary"
-      icon="share-variant-outline"
+      icon={isNarrow ? undefined : 'share-variant-outline'}
       label={t('common.share')}
       disabled={!pdfs.isTargetBuilt}
       busy={share.isRunning}

@@ -61,7 +61,7 @@ export async function signInDevice(
     const [result] = await api.pushOps([buildPushOp(entity, record)]);
     return result!;
   }
-  return { ...api, account, pushRecord };
+  return { ...api, token, account, pushRecord };
 }
 
 export function buildPushOp(entity: Entity, payload: SyncedRecord): PushOp {

@@ -4,7 +4,7 @@ import { BRANDING_ID, type Branding } from '../domain/entities/branding';
 import type { MediaReference } from '../domain/entities/fields';
 import { toTimestamp } from '../domain/time';
 import type { ImageVariant } from '../interfaces/ImageProcessor';
-import type { MediaService } from './mediaService';
+import type { MediaService } from './media/mediaService';
 import { renderVariant } from './media/imageSizing';
 import { createRecordWriter } from './recordWriter';
 import type { ServiceContext } from './serviceContext';

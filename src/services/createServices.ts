@@ -6,7 +6,7 @@ import { createLayoutService } from './fleet/layoutService';
 import { createCaptureService } from './media/captureService';
 import { createPhotoVariantService } from './media/photoVariantService';
 import { createReferenceMediaService } from './media/referenceMediaService';
-import { createMediaService } from './mediaService';
+import { createMediaService } from './media/mediaService';
 import { createPdfFileService } from './pdf/pdfFileService';
 import { createPdfService } from './pdf/pdfService';
 import { createSharingService } from './pdf/sharingService';

@@ -4,7 +4,7 @@ import { assertRule, StorageFullError } from '../../domain/errors';
 import { getImageMime } from '../../domain/imageFormat';
 import { toTimestamp } from '../../domain/time';
 import type { ImageVariant } from '../../interfaces/ImageProcessor';
-import type { MediaService } from '../mediaService';
+import type { MediaService } from './mediaService';
 import type { ServiceContext } from '../serviceContext';
 
 /** Room for the largest photo, its temporary file and the report's PDFs. */

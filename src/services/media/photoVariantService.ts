@@ -6,7 +6,7 @@ import type { Photo } from '../../domain/entities/photo';
 import { UnreadableImageError } from '../../domain/errors';
 import { buildStampText } from '../../domain/photoStamp';
 import type { ImageVariant } from '../../interfaces/ImageProcessor';
-import type { MediaService } from '../mediaService';
+import type { MediaService } from './mediaService';
 import type { ServiceContext } from '../serviceContext';
 import { fitJpegToBudget } from './imageSizing';
 

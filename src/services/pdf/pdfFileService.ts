@@ -10,7 +10,7 @@ import type { PdfDocument } from '../../pdf/pdfDocument';
 import { buildQrLabelPdf } from '../../pdf/qrLabelPdf';
 import { buildSamplePdf } from '../../pdf/samplePdf';
 import { readBranding, type BrandingChanges } from '../brandingService';
-import type { MediaService } from '../mediaService';
+import type { MediaService } from '../media/mediaService';
 import type { ServiceContext } from '../serviceContext';
 import { consumeFile } from '../temporaryFiles';
 import { findPdfMediaId, getTargetRecord, type PdfTarget } from './pdfTarget';

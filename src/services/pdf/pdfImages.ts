@@ -10,7 +10,7 @@ import { listSignatures, toDataUri } from '../../domain/mediaReferences';
 import type { ImageProcessor } from '../../interfaces/ImageProcessor';
 import type { PdfImages } from '../../pdf/pdfDocument';
 import type { PhotoVariantService } from '../media/photoVariantService';
-import type { MediaService } from '../mediaService';
+import type { MediaService } from '../media/mediaService';
 
 /** Leaves 2 MB of the renderer's 12 MB HTML limit for text, fonts, logo and signatures. */
 const MAX_PHOTOS_HTML_LENGTH = 10_000_000;

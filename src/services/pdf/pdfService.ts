@@ -13,7 +13,7 @@ import {
 import type { PdfDocument } from '../../pdf/pdfDocument';
 import { buildReportPdf } from '../../pdf/reportPdf';
 import type { PhotoVariantService } from '../media/photoVariantService';
-import type { MediaService } from '../mediaService';
+import type { MediaService } from '../media/mediaService';
 import { createRecordWriter } from '../recordWriter';
 import { getSignedReport } from '../reports/reportDocumentReader';
 import type { ServiceContext } from '../serviceContext';

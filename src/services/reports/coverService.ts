@@ -6,7 +6,7 @@ import type { Photo } from '../../domain/entities/photo';
 import { isDraftReport } from '../../domain/entities/report';
 import { findCoverPhoto } from '../../domain/zoneStatus';
 import type { PhotoVariantService } from '../media/photoVariantService';
-import type { MediaService } from '../mediaService';
+import type { MediaService } from '../media/mediaService';
 import { createRecordWriter } from '../recordWriter';
 import type { ServiceContext } from '../serviceContext';
 import { readPlate } from './reportDocumentReader';

@@ -1,18 +1,18 @@
 import { Semaphore } from 'async-mutex';
 
-import { buildMediaKey } from '../database/mediaStore';
+import { buildMediaKey } from '../../database/mediaStore';
 import {
   findMedia,
   writeMedia,
-} from '../database/repositories/mediaRepository';
-import { enqueueSyncOp } from '../database/repositories/syncOpRepository';
-import type { MediaReference } from '../domain/entities/fields';
-import type { MediaContent } from '../domain/entities/media';
-import { assertRule, MediaUnavailableError } from '../domain/errors';
-import { MAX_MEDIA_BYTES } from '../domain/limits';
-import { toTimestamp } from '../domain/time';
-import type { ServiceContext } from './serviceContext';
-import { withTemporaryPath } from './temporaryFiles';
+} from '../../database/repositories/mediaRepository';
+import { enqueueSyncOp } from '../../database/repositories/syncOpRepository';
+import type { MediaReference } from '../../domain/entities/fields';
+import type { MediaContent } from '../../domain/entities/media';
+import { assertRule, MediaUnavailableError } from '../../domain/errors';
+import { MAX_MEDIA_BYTES } from '../../domain/limits';
+import { toTimestamp } from '../../domain/time';
+import type { ServiceContext } from '../serviceContext';
+import { withTemporaryPath } from '../temporaryFiles';
 
 const MAX_CONCURRENT_DOWNLOAD_COUNT = 3;
 

@@ -1,4 +1,4 @@
-import { createTestPhone } from '../../test/createTestPhone';
+import { createTestPhone } from '../../../test/createTestPhone';
 import {
   addAddendum,
   addRental,
@@ -6,7 +6,7 @@ import {
   getZoneEntry,
   prepareDraft,
   signReport,
-} from '../../test/scenarios';
+} from '../../../test/scenarios';
 
 let phone, services, vehicleId, firstRentalId, checkoutId, nextRentalId;
 

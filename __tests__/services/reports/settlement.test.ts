@@ -1,11 +1,11 @@
-import { computeSettlement } from '../../src/domain/settlement';
-import { createTestPhone } from '../../test/createTestPhone';
+import { computeSettlement } from '../../../src/domain/settlement';
+import { createTestPhone } from '../../../test/createTestPhone';
 import {
   addRental,
   completeReport,
   getDocument,
   prepareDraft,
-} from '../../test/scenarios';
+} from '../../../test/scenarios';
 
 const RATES = {
   includedKmPerDay: 100,

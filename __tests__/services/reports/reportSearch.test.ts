@@ -1,11 +1,11 @@
-import { createTestPhone } from '../../test/createTestPhone';
+import { createTestPhone } from '../../../test/createTestPhone';
 import {
   addRental,
   addRenter,
   addVehicle,
   completeReport,
   FIRST_PAGE,
-} from '../../test/scenarios';
+} from '../../../test/scenarios';
 
 let phone, horizon, summit;
 

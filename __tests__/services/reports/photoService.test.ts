@@ -1,12 +1,12 @@
 import { createHash } from 'node:crypto';
 
-import { MAX_MEDIA_BYTES, MAX_PHOTO_COUNT } from '../../src/domain/limits';
-import { createTestPhone } from '../../test/createTestPhone';
+import { MAX_MEDIA_BYTES, MAX_PHOTO_COUNT } from '../../../src/domain/limits';
+import { createTestPhone } from '../../../test/createTestPhone';
 import {
   decodeFakeImage,
   encodeFakeImage,
-} from '../../test/fakes/fakeImageProcessor';
-import { addRental, addZonePhoto, getDocument } from '../../test/scenarios';
+} from '../../../test/fakes/fakeImageProcessor';
+import { addRental, addZonePhoto, getDocument } from '../../../test/scenarios';
 
 let phone, reportId, owner;
 

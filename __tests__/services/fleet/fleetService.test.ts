@@ -1,13 +1,13 @@
-import { MAX_ZONE_COUNT } from '../../src/domain/limits';
-import { buildQrPayload } from '../../src/domain/qrCode';
-import { createTestPhone } from '../../test/createTestPhone';
-import { buildVehicle } from '../../test/factories/records';
+import { MAX_ZONE_COUNT } from '../../../src/domain/limits';
+import { buildQrPayload } from '../../../src/domain/qrCode';
+import { createTestPhone } from '../../../test/createTestPhone';
+import { buildVehicle } from '../../../test/factories/records';
 import {
   addRental,
   addVehicle,
   completeReport,
   FIRST_PAGE,
-} from '../../test/scenarios';
+} from '../../../test/scenarios';
 
 let phone, fleet, layout, vehicleId;
 

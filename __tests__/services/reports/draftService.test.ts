@@ -1,4 +1,4 @@
-import { createTestPhone } from '../../test/createTestPhone';
+import { createTestPhone } from '../../../test/createTestPhone';
 import {
   addRental,
   completeReport,
@@ -7,7 +7,7 @@ import {
   getZoneEntry,
   prepareDraft,
   signReport,
-} from '../../test/scenarios';
+} from '../../../test/scenarios';
 
 let phone, services, rentalId, vehicleId;
 

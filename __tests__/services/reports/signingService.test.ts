@@ -1,6 +1,6 @@
-import { computeFingerprint } from '../../src/domain/fingerprint';
-import { createTestPhone } from '../../test/createTestPhone';
-import { encodeFakeSignature } from '../../test/fakes/fakeSignaturePad';
+import { computeFingerprint } from '../../../src/domain/fingerprint';
+import { createTestPhone } from '../../../test/createTestPhone';
+import { encodeFakeSignature } from '../../../test/fakes/fakeSignaturePad';
 import {
   addRental,
   addZonePhoto,
@@ -10,7 +10,7 @@ import {
   getZoneEntry,
   prepareDraft,
   signReport,
-} from '../../test/scenarios';
+} from '../../../test/scenarios';
 
 let phone, services, rentalId, vehicleId, renterId, reportId;
 

@@ -1,4 +1,4 @@
-import { createTestPhone } from '../../test/createTestPhone';
+import { createTestPhone } from '../../../test/createTestPhone';
 import {
   addRental,
   completeReport,
@@ -6,7 +6,7 @@ import {
   prepareDraft,
   readPdfText,
   signReport,
-} from '../../test/scenarios';
+} from '../../../test/scenarios';
 
 let phone, rentalId, renterId, target;
 

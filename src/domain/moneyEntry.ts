@@ -1,7 +1,8 @@
 import { parseCents, parseWholeNumber } from './typedInput';
 
 const DECIMAL_AMOUNT = /^(0|[1-9][\d.,\s'’]*)[.,](\d{1,2})$/;
-const SURROUNDING_SYMBOLS = /^[^\d.,]+|[^\d.,]+$/g;
+/** Also matches the punctuation of `Fr. 1500`, `1500 kr.` and `1.500,-`. */
+const SURROUNDING_SYMBOLS = /^\D*[^\d.,]|\D+$/g;
 
 /**
  * Returns the cents after the formatted amount `previousText` was edited to

@@ -26,7 +26,7 @@ export interface SyncSubject {
 }
 
 export interface SyncLogEntry {
-  /** The id to pass to `retryOp`. */
+  /** The id to pass to `retryOp` or `dismissOp`. */
   id: string;
   /** The id of the record or file. It matches `SyncStatus.upload` during an upload. */
   entityId: string;
@@ -36,6 +36,8 @@ export interface SyncLogEntry {
   attemptCount: number;
   nextAttemptAt: string | null;
   failureReason: SyncFailureReason | null;
+  /** The file is lost for good, so `dismissOp` accepts the entry. */
+  canDismiss: boolean;
 }
 
 type FileDescription = Pick<SyncSubject, 'kind' | 'name'>;

@@ -24,6 +24,14 @@ export function isTransientFailure({ reason }: SyncFailure): boolean {
   return TRANSIENT_REASONS.includes(reason);
 }
 
+/** True for an upload that no retry can complete. */
+export function isUnrecoverableFile({ state, lastError }: SyncOp): boolean {
+  return (
+    state === 'rejected' &&
+    (lastError === 'fileMissing' || lastError === 'fileDamaged')
+  );
+}
+
 export function getRetryDelayMs(failureCount: number): number {
   return FIRST_RETRY_DELAYS_MS[failureCount - 1] ?? LATER_RETRY_DELAY_MS;
 }

@@ -4,6 +4,14 @@ import type { FileStore } from '../interfaces/FileStore';
 
 const SHARED_FILE_LIFETIME_MS = 30 * MINUTE_MS;
 
+/** Never rejects, because the next launch deletes any file that is left. */
+export function deleteTemporaryFile(
+  fileStore: FileStore,
+  path: string,
+): Promise<void> {
+  return fileStore.deleteFile(path).catch(() => undefined);
+}
+
 /** Runs `operation`, then deletes the plaintext file at `path`, also on failure. */
 export async function consumeFile<Result>(
   fileStore: FileStore,
@@ -13,7 +21,7 @@ export async function consumeFile<Result>(
   try {
     return await operation(path);
   } finally {
-    await fileStore.deleteFile(path);
+    await deleteTemporaryFile(fileStore, path);
   }
 }
 
@@ -33,5 +41,8 @@ export function scheduleSharedFileDeletion(
   { clock, fileStore }: Adapters,
   path: string,
 ): void {
-  clock.startTimer(() => fileStore.deleteFile(path), SHARED_FILE_LIFETIME_MS);
+  clock.startTimer(
+    () => deleteTemporaryFile(fileStore, path),
+    SHARED_FILE_LIFETIME_MS,
+  );
 }

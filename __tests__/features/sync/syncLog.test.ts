@@ -7,7 +7,7 @@ import {
   renderApp,
 } from '../../../test/renderApp';
 import { addRenter, prepareDraft } from '../../../test/scenarios';
-import { addOneZoneRental } from '../../../test/syncScenarios';
+import { addCheckin, addOneZoneRental } from '../../../test/syncScenarios';
 
 async function openSyncLog(phone) {
   await renderApp(phone);
@@ -89,5 +89,16 @@ it('retries every failed item', async () => {
   await pressControl('Retry all');
 
   expect(server.listRecords('renter')).toHaveLength(2);
+  expect(screen.getByRole('heading', { name: 'Synced' })).toBeOnTheScreen();
+});
+
+it('dismisses a photo that is lost for good', async () => {
+  const phone = await createTestPhone();
+  const { photo } = await addCheckin(phone);
+  phone.adapters.databaseDriver.deleteMediaContent(photo.mediaId);
+  await openSyncLog(phone);
+
+  await pressControl('Dismiss, Photo of Rear, Horizon 600');
+
   expect(screen.getByRole('heading', { name: 'Synced' })).toBeOnTheScreen();
 });

@@ -94,6 +94,15 @@ it('leaves no plaintext file after a capture', async () => {
   expect([...phone.adapters.fileStore.files.keys()]).toEqual([]);
 });
 
+it('adds a photo although its temporary file cannot be deleted', async () => {
+  phone.adapters.fileStore.deleteFile = () =>
+    Promise.reject(new Error('EBUSY'));
+
+  await expect(addZonePhoto(phone, reportId, 'Rear')).resolves.toMatchObject({
+    kind: 'zone',
+  });
+});
+
 it('uploads a photo after the cache directory was cleared', async () => {
   const content = encodeFakeImage();
   const photo = await addZonePhoto(phone, reportId, 'Rear', content);

@@ -152,3 +152,14 @@ it('logs a photo as damaged when its bytes no longer match its hash', async () =
     { state: 'failed', failureReason: 'fileDamaged' },
   ]);
 });
+
+it('keeps a failed upload that could still succeed when it is dismissed', async () => {
+  const { phone, server, photoUpload } = await queueCheckin();
+  server.refuseRequests({ status: 403 }, photoUpload);
+  await phone.syncNow();
+  const [entry] = await listSyncLog(phone);
+
+  await phone.services.sync.dismissOp(entry!.id);
+
+  expect(await listSyncLog(phone)).toEqual([entry]);
+});

@@ -59,6 +59,17 @@ export async function enqueueAllLocalData(
   }
 }
 
+export async function findSyncOp(
+  executor: Executor,
+  opId: string,
+): Promise<SyncOp | null> {
+  const [op] = await executor
+    .select()
+    .from(syncOps)
+    .where(eq(syncOps.id, opId));
+  return op ?? null;
+}
+
 /** Does nothing when a later edit has replaced the op's id. */
 export async function deleteSyncOp(
   transaction: Executor,

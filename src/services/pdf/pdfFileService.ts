@@ -12,7 +12,7 @@ import { buildSamplePdf } from '../../pdf/samplePdf';
 import { readBranding, type BrandingChanges } from '../brandingService';
 import type { MediaService } from '../media/mediaService';
 import type { ServiceContext } from '../serviceContext';
-import { consumeFile } from '../temporaryFiles';
+import { consumeFile, deleteTemporaryFile } from '../temporaryFiles';
 import { findPdfMediaId, getTargetRecord, type PdfTarget } from './pdfTarget';
 
 /** A stored PDF, or one that is rendered each time and never stored. */
@@ -44,7 +44,7 @@ export function createPdfFileService(
   }
 
   function deleteFile(path: string): Promise<void> {
-    return fileStore.deleteFile(path);
+    return deleteTemporaryFile(fileStore, path);
   }
 
   async function writeStoredPdf(target: PdfTarget): Promise<string> {

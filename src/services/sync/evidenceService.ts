@@ -1,14 +1,17 @@
 import type { Executor } from '../../database/database';
 import { listSignedRentalRecords } from '../../database/repositories/evidenceRepository';
 import { listSyncOpsByEntityId } from '../../database/repositories/syncOpRepository';
-import type { SyncOp } from '../../domain/entities/media';
 import type { SignedRecord } from '../../domain/entities/records';
 import { assertRule } from '../../domain/errors';
 import { buildFileName } from '../../domain/fileName';
 import { listMediaIds } from '../../domain/mediaReferences';
+import { isUnrecoverableFile } from '../../domain/syncRetry';
 import { toLocalDate } from '../../domain/time';
 import { throwRequestError } from '../requestErrors';
-import { scheduleSharedFileDeletion } from '../temporaryFiles';
+import {
+  deleteTemporaryFile,
+  scheduleSharedFileDeletion,
+} from '../temporaryFiles';
 import { requireSync } from './requireSync';
 import type { SyncContext } from './syncContext';
 import type { SyncEngine } from './syncEngine';
@@ -32,7 +35,7 @@ export function createEvidenceService(
     try {
       await api.downloadEvidence(rentalId, path);
     } catch (error) {
-      await fileStore.deleteFile(path);
+      await deleteTemporaryFile(fileStore, path);
       throwRequestError(error);
     }
     scheduleSharedFileDeletion(adapters, path);
@@ -49,7 +52,7 @@ export function createEvidenceService(
   return { shareEvidence };
 }
 
-/** Throws unless the server has every signed record of the rental, with its files. */
+/** Throws unless the server has every signed record of the rental, with each file that still exists. */
 async function readFirstSyncedRecord(
   executor: Executor,
   rentalId: string,
@@ -72,9 +75,4 @@ async function readFirstSyncedRecord(
     `rental ${rentalId} has ${ops.length} queued ops`,
   );
   return firstRecord;
-}
-
-/** Such a file will never reach the server, so waiting for it would block the export for good. */
-function isUnrecoverableFile({ lastError }: SyncOp): boolean {
-  return lastError === 'fileMissing' || lastError === 'fileDamaged';
 }

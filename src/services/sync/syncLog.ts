@@ -22,6 +22,7 @@ import {
   type SyncLogEntry,
   type SyncSubject,
 } from '../../domain/syncLog';
+import { isUnrecoverableFile } from '../../domain/syncRetry';
 import { isWaitingForMedia } from './pushBatch';
 
 type SubjectNames = Omit<SyncSubject, 'kind'>;
@@ -44,6 +45,7 @@ export async function listSyncLog(
       attemptCount: op.attempts,
       nextAttemptAt: op.nextAttemptAt,
       failureReason: op.attempts > 0 ? op.lastError : null,
+      canDismiss: isUnrecoverableFile(op),
     });
   }
   return entries;

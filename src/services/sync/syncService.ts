@@ -1,9 +1,12 @@
 import {
+  deleteSyncOp,
+  findSyncOp,
   restartSyncOps,
   type SyncOpFilter,
 } from '../../database/repositories/syncOpRepository';
 import type { PageRequest } from '../../domain/summaries';
 import type { SyncLogEntry } from '../../domain/syncLog';
+import { isUnrecoverableFile } from '../../domain/syncRetry';
 import type { SyncContext } from './syncContext';
 import type { SyncEngine } from './syncEngine';
 import { listSyncLog } from './syncLog';
@@ -31,6 +34,16 @@ export function createSyncService(
     await syncNow();
   }
 
+  /** Removes the upload of a file that is lost for good. Any other op stays queued. */
+  function dismissOp(opId: string): Promise<void> {
+    return database.runTransaction(async transaction => {
+      const op = await findSyncOp(transaction, opId);
+      if (op && isUnrecoverableFile(op)) {
+        await deleteSyncOp(transaction, opId);
+      }
+    });
+  }
+
   return {
     getStatus: status.getState,
     subscribeToStatus: status.subscribe,
@@ -39,5 +52,6 @@ export function createSyncService(
     listLog,
     retryOp: (opId: string) => retryOps({ opId }),
     retryAllOps: () => retryOps({}),
+    dismissOp,
   };
 }

@@ -48,12 +48,16 @@ export function SyncLogRow({ entry, canRetry }: SyncLogRowProps) {
   const styles = useThemedStyles(createStyles);
   const { sync } = useServices();
   const { formatTime } = useDeviceTime();
-  const retry = useAction(() => sync.retryOp(entry.id));
+  const { runAction, isRunning } = useAction(() =>
+    entry.canDismiss ? sync.dismissOp(entry.id) : sync.retryOp(entry.id),
+  );
   const uploadFraction = useSyncStatus(({ upload }) =>
     upload?.mediaId === entry.entityId ? upload.fraction : null,
   );
   const { subject, state, failureReason, nextAttemptAt } = entry;
   const title = describeSubject(subject, t);
+  const hasAction = entry.canDismiss || (canRetry && failureReason !== null);
+  const actionLabel = entry.canDismiss ? t('sync.dismiss') : t('sync.retry');
 
   function describeState(): string {
     if (uploadFraction !== null) {
@@ -83,14 +87,13 @@ export function SyncLogRow({ entry, canRetry }: SyncLogRowProps) {
       tone={state === 'failed' ? 'danger' : undefined}
       title={entry.isDeletion ? t('sync.deletion', { title }) : title}
       control={
-        canRetry &&
-        failureReason !== null && (
+        hasAction && (
           <Button
             variant="text"
-            label={t('sync.retry')}
-            accessibilityLabel={`${t('sync.retry')}, ${title}`}
-            busy={retry.isRunning}
-            onPress={retry.runAction}
+            label={actionLabel}
+            accessibilityLabel={`${actionLabel}, ${title}`}
+            busy={isRunning}
+            onPress={runAction}
           />
         )
       }

@@ -5,6 +5,7 @@ import {
   addRenter,
   completeReport,
   FIRST_PAGE,
+  getDocument,
   prepareDraft,
   signReport,
 } from '../../test/scenarios';
@@ -113,6 +114,28 @@ describe('validation', () => {
     await expect(
       services.rentals.updateRental(rentalId, changes),
     ).rejects.toMatchObject({ code: 'rentalHasReports' });
+  });
+});
+
+describe('editing', () => {
+  it.each([{ depositCents: 80_000 }, { language: 'fr' }])(
+    'passes %j on to a check-in that is already started',
+    async changes => {
+      const reportId = await services.drafts.startDraft(rentalId, 'checkin');
+
+      await services.rentals.updateRental(rentalId, changes);
+
+      expect(await getDocument(phone, reportId)).toMatchObject(changes);
+    },
+  );
+
+  it('leaves the signed deposit in a check-out', async () => {
+    await completeReport(phone, rentalId, 'checkin', { depositCents: 90_000 });
+    const reportId = await services.drafts.startDraft(rentalId, 'checkout');
+
+    await services.rentals.updateRental(rentalId, { depositCents: 80_000 });
+
+    expect((await getDocument(phone, reportId)).depositCents).toBe(90_000);
   });
 });
 

@@ -39,7 +39,7 @@ function appendWord(note: string, word: string): string {
   return /[.,;:!?]$/.test(text) ? `${text} ${word}` : `${text}, ${word}`;
 }
 
-function splitNote(
+export function splitNote(
   note: string,
   knownNote: string,
 ): { knownText: string; newText: string } {

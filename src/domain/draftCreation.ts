@@ -12,8 +12,13 @@ import type {
   ZoneEntry,
 } from './entities/reportEntries';
 import type { Vehicle } from './entities/vehicle';
+import { assertRule } from './errors';
 import { collectKnownDamage } from './knownDamage';
-import { FULL_TANK_EIGHTHS } from './limits';
+import {
+  FULL_TANK_EIGHTHS,
+  MAX_EQUIPMENT_ENTRY_COUNT,
+  MAX_ZONE_ENTRY_COUNT,
+} from './limits';
 import type { ZoneLayout } from './vehicleLayout';
 
 export interface DraftSources {
@@ -62,6 +67,24 @@ export function createDraftContent(sources: DraftSources): DraftContent {
     legalNoticesText: null,
     ownerSignature: null,
   };
+}
+
+/** Devices that edit a layout offline can together pass a limit that each respected. */
+export function assertEntryCounts({
+  zoneEntries,
+  equipmentEntries,
+}: DraftContent): void {
+  assertRule(zoneEntries.length > 0, 'lastZone', 'zoneEntries is empty');
+  assertRule(
+    zoneEntries.length <= MAX_ZONE_ENTRY_COUNT,
+    'zoneLimitReached',
+    `zone count must be at most ${MAX_ZONE_ENTRY_COUNT}, received ${zoneEntries.length}`,
+  );
+  assertRule(
+    equipmentEntries.length <= MAX_EQUIPMENT_ENTRY_COUNT,
+    'equipmentLimitReached',
+    `item count must be at most ${MAX_EQUIPMENT_ENTRY_COUNT}, received ${equipmentEntries.length}`,
+  );
 }
 
 function getCheckin({ type, previous }: DraftSources): SignedContent | null {
@@ -152,7 +175,7 @@ function createEquipmentEntries(sources: DraftSources): EquipmentEntry[] {
 }
 
 /** Carries a missing or damaged item over, so that the next renter is not charged for it. */
-function getInitialCount(
+export function getInitialCount(
   expectedQty: number,
   previous?: EquipmentEntry,
 ): EquipmentCount {

@@ -2,6 +2,7 @@ import type { Addendum } from './entities/addendum';
 import type { SignedContent } from './entities/report';
 import type { KnownDamage, ZoneEntry } from './entities/reportEntries';
 import { MAX_NOTE_LENGTH } from './limits';
+import { sanitiseText } from './text';
 import { findLeadPhoto, listZonePhotos } from './zoneStatus';
 
 /** Collects the damage in a signed report and its `addenda`, by zone id. */
@@ -21,15 +22,18 @@ export function collectKnownDamage(
     if (damagedZone) {
       const earlier = damageByZoneId.get(damagedZone.zoneId);
       damageByZoneId.set(damagedZone.zoneId, {
-        note: `${earlier?.note ?? ''}\n${text}`
-          .trim()
-          .slice(0, MAX_NOTE_LENGTH),
+        note: joinNotes(earlier?.note ?? '', text),
         photo: findLeadPhoto(photos) ?? earlier?.photo ?? null,
         firstSeenAt: earlier?.firstSeenAt ?? signedAt,
       });
     }
   }
   return damageByZoneId;
+}
+
+/** Truncation can split a surrogate pair, so the result is sanitised as stored text is. */
+export function joinNotes(first: string, second: string): string {
+  return sanitiseText(`${first}\n${second}`.trim().slice(0, MAX_NOTE_LENGTH));
 }
 
 function describeDamage(entry: ZoneEntry, content: SignedContent): KnownDamage {

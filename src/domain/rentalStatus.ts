@@ -5,6 +5,7 @@ import {
   type ReportType,
   type SignedReport,
 } from './entities/report';
+import { assertRule } from './errors';
 
 type ReportState = Pick<Report, 'type' | 'status'>;
 
@@ -39,6 +40,19 @@ export function findPrimaryReport(
 ): SignedReport | null {
   return (
     reports.filter(isSignedReport).find(report => report.type === type) ?? null
+  );
+}
+
+/** A rental has one report of each type. Only devices that are offline can sign a second. */
+export function assertNoSignedReport(
+  reports: Report[],
+  type: ReportType,
+): void {
+  const signedReport = findPrimaryReport(reports, type);
+  assertRule(
+    !signedReport,
+    'reportAlreadySigned',
+    `rental ${signedReport?.rentalId} already has a signed ${type}`,
   );
 }
 

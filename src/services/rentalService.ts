@@ -12,7 +12,7 @@ import {
 } from '../database/repositories/rentalRepository';
 import { listRentalReports } from '../database/repositories/reportRepository';
 import type { Rates, Rental } from '../domain/entities/rental';
-import { isSignedReport } from '../domain/entities/report';
+import { isDraftReport, isSignedReport } from '../domain/entities/report';
 import { assertFound, assertRule } from '../domain/errors';
 import { findPrimaryReport } from '../domain/rentalStatus';
 import {
@@ -26,6 +26,7 @@ import { toLocalDate } from '../domain/time';
 import type { Executor } from '../database/database';
 import { readBranding } from './brandingService';
 import { createRecordWriter } from './recordWriter';
+import { createDraftEditor } from './reports/draftEditor';
 import type { ServiceContext } from './serviceContext';
 
 export type RentalInput = Omit<
@@ -48,7 +49,8 @@ export type RentalWarning =
   | { kind: 'licenceExpiry'; licenceExpiry: string };
 
 export function createRentalService(context: ServiceContext) {
-  const { database, adapters } = context;
+  const { database, deviceId, adapters } = context;
+  const { saveDraftChanges } = createDraftEditor(context);
   const { saveRecord, deleteRecord } = createRecordWriter(context);
 
   function listRentals(
@@ -139,7 +141,27 @@ export function createRentalService(context: ServiceContext) {
         await assertRentalHasNoReports(transaction, rentalId);
       }
       await saveRecord(transaction, 'rental', rental);
+      await updateOwnDrafts(transaction, previous, rental);
     });
+  }
+
+  /** A draft copies the deposit and the language when it starts, so it needs later changes too. */
+  async function updateOwnDrafts(
+    transaction: Executor,
+    previous: Rental,
+    { id, depositCents, language }: Rental,
+  ): Promise<void> {
+    const drafts = (await listRentalReports(transaction, id))
+      .filter(isDraftReport)
+      .filter(draft => draft.authorDeviceId === deviceId);
+    for (const draft of drafts) {
+      const isDepositChanged =
+        draft.type === 'checkin' && depositCents !== previous.depositCents;
+      await saveDraftChanges(transaction, draft.id, () => ({
+        ...(isDepositChanged && { depositCents }),
+        ...(language !== previous.language && { language }),
+      }));
+    }
   }
 
   function cancelRental(rentalId: string): Promise<void> {

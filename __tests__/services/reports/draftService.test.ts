@@ -1,4 +1,5 @@
-import { createTestPhone } from '../../../test/createTestPhone';
+import { MAX_EQUIPMENT_COUNT } from '../../../src/domain/limits';
+import { createTestPhone, syncPhones } from '../../../test/createTestPhone';
 import {
   addRental,
   completeReport,
@@ -129,4 +130,62 @@ it('starts the next check-in with the item that went missing', async () => {
   expect(
     (await getDocument(phone, nextCheckinId)).equipmentEntries,
   ).toMatchObject([{ state: 'missing', qty: 1 }]);
+});
+
+describe('when offline phones edit one layout', () => {
+  /** Runs each of `edits` on its own phone, then syncs them all. */
+  async function editConcurrently(edits) {
+    phone.server.sendsHints = false;
+    await phone.syncNow();
+    const phones = [];
+    for (const editLayout of edits) {
+      const otherPhone = await createTestPhone({ server: phone.server });
+      await editLayout(otherPhone.services.layout);
+      phones.push(otherPhone);
+    }
+    await syncPhones(...phones, phone);
+  }
+
+  async function removeAllZones() {
+    const zones = await services.layout.getLayout(vehicleId);
+    await editConcurrently(
+      [zones.slice(0, 4), zones.slice(4)].map(
+        half => layout =>
+          Promise.all(half.map(({ zone }) => layout.removeZone(zone.id))),
+      ),
+    );
+  }
+
+  it("starts a check-out from its check-in's zones although none is left", async () => {
+    await completeReport(phone, rentalId);
+    await removeAllZones();
+
+    const checkoutId = await services.drafts.startDraft(rentalId, 'checkout');
+
+    expect((await getDocument(phone, checkoutId)).zoneEntries).toHaveLength(8);
+  });
+
+  it('says that a check-in needs a zone', async () => {
+    await removeAllZones();
+
+    await expect(
+      services.drafts.startDraft(rentalId, 'checkin'),
+    ).rejects.toMatchObject({ code: 'lastZone' });
+  });
+
+  it('names the equipment limit that they passed together', async () => {
+    const [{ zone }] = await services.layout.getLayout(vehicleId);
+    const items = Array(MAX_EQUIPMENT_COUNT).fill({
+      zoneId: zone.id,
+      name: 'Peg',
+      expectedQty: 1,
+    });
+    await editConcurrently(
+      Array(3).fill(layout => layout.addEquipmentItems(vehicleId, items)),
+    );
+
+    await expect(
+      services.drafts.startDraft(rentalId, 'checkin'),
+    ).rejects.toMatchObject({ code: 'equipmentLimitReached' });
+  });
 });

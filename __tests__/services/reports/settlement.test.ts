@@ -1,7 +1,9 @@
 import { computeSettlement } from '../../../src/domain/settlement';
 import { createTestPhone } from '../../../test/createTestPhone';
 import {
+  addAddendum,
   addRental,
+  buildSignatureInput,
   completeReport,
   getDocument,
   prepareDraft,
@@ -13,14 +15,14 @@ const RATES = {
   fuelLitrePriceCents: 190,
 };
 
-let phone, inspection, rentalId, checkoutId;
+let phone, inspection, rentalId, checkinId, checkoutId;
 
 beforeEach(async () => {
   phone = await createTestPhone();
   inspection = phone.services.inspection;
   await phone.services.branding.updateBranding({ rates: RATES });
   ({ rentalId } = await addRental(phone, { depositCents: 150_000 }));
-  await completeReport(phone, rentalId, 'checkin', {
+  checkinId = await completeReport(phone, rentalId, 'checkin', {
     odometerKm: 45_000,
     fuelEighths: 8,
   });
@@ -127,4 +129,35 @@ it("uses the rental's own rates", async () => {
   });
 
   expect(await getAmountsByKind()).toEqual({ fuel: 5_700 });
+});
+
+describe("the owner's signature", () => {
+  beforeEach(() =>
+    phone.services.signing.signAsOwner(checkoutId, buildSignatureInput()),
+  );
+
+  async function getOwnerSignature() {
+    return (await getDocument(phone, checkoutId)).ownerSignature;
+  }
+
+  it.each([
+    ['rates', { rates: { ...RATES, extraKmPriceCents: 90 } }],
+    ['period', { endAt: '2027-06-07T08:00:00.000Z' }],
+  ])("is cleared by a change to the rental's %s", async (_name, changes) => {
+    await phone.services.rentals.updateRental(rentalId, changes);
+
+    expect(await getOwnerSignature()).toBeNull();
+  });
+
+  it("is cleared by a correction of the check-in's reading", async () => {
+    await addAddendum(phone, checkinId, { correctedOdometerKm: 44_000 });
+
+    expect(await getOwnerSignature()).toBeNull();
+  });
+
+  it("survives a change to the rental's notes", async () => {
+    await phone.services.rentals.updateRental(rentalId, { notes: 'Has a dog' });
+
+    expect(await getOwnerSignature()).not.toBeNull();
+  });
 });

@@ -1,5 +1,5 @@
 import { computeFingerprint } from '../../../src/domain/fingerprint';
-import { createTestPhone } from '../../../test/createTestPhone';
+import { createTestPhone, syncPhones } from '../../../test/createTestPhone';
 import { encodeFakeSignature } from '../../../test/fakes/fakeSignaturePad';
 import {
   addRental,
@@ -174,4 +174,21 @@ it('closes the rental on a declaration, which is stored apart from the renter si
     declaration: { reason: 'absent', signature: { signerName: 'Sam Keller' } },
   });
   expect((await services.rentals.getRental(rentalId)).status).toBe('closed');
+});
+
+it("refuses a second check-in once another phone's has arrived", async () => {
+  await phone.syncNow();
+  const otherPhone = await createTestPhone({ server: phone.server });
+  await phone.setConnected(false);
+  await signReport(
+    otherPhone,
+    await otherPhone.services.drafts.continueDraft(reportId),
+  );
+  await services.inspection.updateFields(reportId, { remarks: 'Still open' });
+  await phone.setConnected(true);
+  await syncPhones(otherPhone, phone);
+
+  await expect(signReport(phone, reportId)).rejects.toMatchObject({
+    code: 'reportAlreadySigned',
+  });
 });

@@ -1,6 +1,7 @@
-import { eq, type SQL } from 'drizzle-orm';
+import { and, eq, gt, or, type SQL } from 'drizzle-orm';
 
 import type { Addendum, AddendumDraft } from '../../domain/entities/addendum';
+import type { SignedReport } from '../../domain/entities/report';
 import type { Executor } from '../database';
 import { addendumDrafts } from '../localTables';
 import { addenda } from '../recordTables';
@@ -11,6 +12,20 @@ export function listAddenda(
   reportId: string,
 ): Promise<Addendum[]> {
   return selectAddenda(executor, eq(addenda.reportId, reportId));
+}
+
+/** Lists the addenda to `report`, and those signed after it to the vehicle's other reports. */
+export function listAddendaSince(
+  executor: Executor,
+  { id, signedContent: { vehicle, signedAt } }: SignedReport,
+): Promise<Addendum[]> {
+  return selectAddenda(
+    executor,
+    or(
+      eq(addenda.reportId, id),
+      and(eq(addenda.vehicleId, vehicle.id), gt(addenda.signedAt, signedAt)),
+    ),
+  );
 }
 
 export function listVehicleAddenda(
@@ -64,7 +79,7 @@ export async function deleteAddendumDraft(
 
 async function selectAddenda(
   executor: Executor,
-  condition: SQL,
+  condition: SQL | undefined,
 ): Promise<Addendum[]> {
   const rows = await executor
     .select({ record: addenda.record })

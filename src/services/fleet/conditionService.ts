@@ -1,5 +1,5 @@
 import {
-  listAddenda,
+  listAddendaSince,
   listVehicleAddenda,
 } from '../../database/repositories/addendumRepository';
 import {
@@ -34,7 +34,7 @@ export function createConditionService({ database }: ServiceContext) {
         report &&
         collectKnownDamage(
           report.signedContent,
-          await listAddenda(executor, report.id),
+          await listAddendaSince(executor, report),
         );
 
       return layout.map(({ zone, equipmentItems }) => ({

@@ -1,6 +1,6 @@
 import type { Executor } from '../../database/database';
 import {
-  listAddenda,
+  listAddendaSince,
   listAddendaNeedingPdf,
   listAddendumDrafts,
 } from '../../database/repositories/addendumRepository';
@@ -67,7 +67,7 @@ async function listVehicleMedia(
   }
   const damageByZoneId = collectKnownDamage(
     report.signedContent,
-    await listAddenda(executor, report.id),
+    await listAddendaSince(executor, report),
   );
   const damagePhotos = [...damageByZoneId.values()].map(damage => damage.photo);
   return [report.cover, ...damagePhotos].flatMap(reference => reference ?? []);

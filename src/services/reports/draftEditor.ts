@@ -5,18 +5,12 @@ import { assertRule, ReportLockedError } from '../../domain/errors';
 import { findCoverPhoto } from '../../domain/zoneStatus';
 import { createRecordWriter } from '../recordWriter';
 import type { ServiceContext } from '../serviceContext';
+import { refreshDraft } from './refreshDraft';
 
 /** What is entered on the renter's step does not invalidate the owner's signature. */
 const RENTER_STEP_FIELDS = { language: null, renterComment: null };
 
-export interface DraftEditor {
-  getOwnDraft(executor: Executor, reportId: string): Promise<DraftReport>;
-  /** Applies the fields that `buildChanges` returns, in one transaction. */
-  editDraft(
-    reportId: string,
-    buildChanges: (content: DraftContent) => Partial<DraftContent>,
-  ): Promise<void>;
-}
+type BuildChanges = (content: DraftContent) => Partial<DraftContent>;
 
 export async function getDraft(
   executor: Executor,
@@ -29,7 +23,7 @@ export async function getDraft(
   return report;
 }
 
-export function createDraftEditor(context: ServiceContext): DraftEditor {
+export function createDraftEditor(context: ServiceContext) {
   const { database, deviceId } = context;
   const { saveRecord } = createRecordWriter(context);
 
@@ -44,35 +38,44 @@ export function createDraftEditor(context: ServiceContext): DraftEditor {
       'draftOnOtherDevice',
       `draft ${reportId} belongs to device ${draft.authorDeviceId}`,
     );
-    return draft;
+    return refreshDraft(executor, draft);
   }
 
-  return {
-    getOwnDraft,
+  /** Applies the fields that `buildChanges` returns. */
+  async function saveDraftChanges(
+    transaction: Executor,
+    reportId: string,
+    buildChanges: BuildChanges,
+  ): Promise<void> {
+    const draft = await getOwnDraft(transaction, reportId);
+    const previous = draft.draftContent;
+    const next = { ...previous, ...buildChanges(previous) };
+    if (isSameJson(previous, next)) {
+      return;
+    }
+    const keepsSignature = isSameJson(
+      { ...previous, ...RENTER_STEP_FIELDS },
+      { ...next, ...RENTER_STEP_FIELDS },
+    );
+    const keepsCover =
+      findCoverPhoto(previous)?.id === findCoverPhoto(next)?.id;
+    await saveRecord(transaction, 'report', {
+      ...draft,
+      cover: keepsCover ? draft.cover : null,
+      draftContent: keepsSignature ? next : { ...next, ownerSignature: null },
+    });
+  }
 
-    editDraft: (reportId, buildChanges) =>
-      database.runTransaction(async transaction => {
-        const draft = await getOwnDraft(transaction, reportId);
-        const previous = draft.draftContent;
-        const next = { ...previous, ...buildChanges(previous) };
-        if (isSameJson(previous, next)) {
-          return;
-        }
-        const keepsSignature = isSameJson(
-          { ...previous, ...RENTER_STEP_FIELDS },
-          { ...next, ...RENTER_STEP_FIELDS },
-        );
-        const keepsCover =
-          findCoverPhoto(previous)?.id === findCoverPhoto(next)?.id;
-        await saveRecord(transaction, 'report', {
-          ...draft,
-          cover: keepsCover ? draft.cover : null,
-          draftContent: keepsSignature
-            ? next
-            : { ...next, ownerSignature: null },
-        });
-      }),
-  };
+  function editDraft(
+    reportId: string,
+    buildChanges: BuildChanges,
+  ): Promise<void> {
+    return database.runTransaction(transaction =>
+      saveDraftChanges(transaction, reportId, buildChanges),
+    );
+  }
+
+  return { getOwnDraft, saveDraftChanges, editDraft };
 }
 
 function isSameJson(first: object, second: object): boolean {

@@ -1,5 +1,5 @@
 import type { Executor } from '../../database/database';
-import { listAddenda } from '../../database/repositories/addendumRepository';
+import { listAddendaSince } from '../../database/repositories/addendumRepository';
 import { getRecord } from '../../database/repositories/recordRepository';
 import {
   findLatestSignedReport,
@@ -7,7 +7,10 @@ import {
   selectDraftIds,
 } from '../../database/repositories/reportRepository';
 import { readVehicleLayout } from '../../database/repositories/vehicleRepository';
-import { createDraftContent } from '../../domain/draftCreation';
+import {
+  assertEntryCounts,
+  createDraftContent,
+} from '../../domain/draftCreation';
 import type { Rental } from '../../domain/entities/rental';
 import {
   isDraftReport,
@@ -17,6 +20,7 @@ import {
 } from '../../domain/entities/report';
 import { assertFound, assertRule } from '../../domain/errors';
 import {
+  assertNoSignedReport,
   deriveRentalStatus,
   findPrimaryReport,
 } from '../../domain/rentalStatus';
@@ -113,14 +117,26 @@ export function createDraftService(context: ServiceContext) {
     reports: Report[],
     type: ReportType,
   ): Promise<string> {
-    const layout = await readVehicleLayout(transaction, rental.vehicleId);
-    assertFound(layout[0], 'zones of vehicle', rental.vehicleId);
     const previous =
       type === 'checkout'
         ? findPrimaryReport(reports, 'checkin')
         : await findLatestSignedReport(transaction, rental.vehicleId);
     const nowMs = clock.getTimeMs();
     const id = random.createUuid();
+    const draftContent = createDraftContent({
+      type,
+      rental,
+      vehicle: await getRecord(transaction, 'vehicle', rental.vehicleId),
+      layout: await readVehicleLayout(transaction, rental.vehicleId),
+      previous: previous?.signedContent ?? null,
+      previousAddenda: previous
+        ? await listAddendaSince(transaction, previous)
+        : [],
+      startedAt: toTimestamp(nowMs),
+      utcOffsetMinutes: clock.getUtcOffsetMinutes(nowMs),
+      createUuid: random.createUuid,
+    });
+    assertEntryCounts(draftContent);
 
     await saveRecord(transaction, 'report', {
       id,
@@ -129,19 +145,7 @@ export function createDraftService(context: ServiceContext) {
       authorDeviceId: deviceId,
       cover: null,
       status: 'draft',
-      draftContent: createDraftContent({
-        type,
-        rental,
-        vehicle: await getRecord(transaction, 'vehicle', rental.vehicleId),
-        layout,
-        previous: previous?.signedContent ?? null,
-        previousAddenda: previous
-          ? await listAddenda(transaction, previous.id)
-          : [],
-        startedAt: toTimestamp(nowMs),
-        utcOffsetMinutes: clock.getUtcOffsetMinutes(nowMs),
-        createUuid: random.createUuid,
-      }),
+      draftContent,
     });
     // On failure the draft keeps no location, which its screens and PDF state.
     const locationRequest = recordLocation(id)
@@ -173,11 +177,7 @@ function assertReportCanStart(
     'rentalCancelled',
     `rental ${rental.id} is cancelled`,
   );
-  assertRule(
-    !findPrimaryReport(reports, type),
-    'reportAlreadySigned',
-    `rental ${rental.id} already has a signed ${type}`,
-  );
+  assertNoSignedReport(reports, type);
   assertRule(
     type === 'checkin' || status === 'active',
     'checkinNotFinalised',

@@ -3,6 +3,7 @@ import { listAddenda } from '../../database/repositories/addendumRepository';
 import { getRecord } from '../../database/repositories/recordRepository';
 import {
   isSignedReport,
+  type DraftReport,
   type Report,
   type ReportDocument,
   type SignedReport,
@@ -12,6 +13,8 @@ import { buildCheckinBaseline } from '../../domain/odometer';
 import { assembleDraftDocument } from '../../domain/reportDocument';
 import type { Texts } from '../../interfaces/Texts';
 import { readBranding } from '../brandingService';
+import { hasOwnerSignedFigures } from './ownerSignedFigures';
+import { refreshDraft } from './refreshDraft';
 
 export async function getSignedReport(
   executor: Executor,
@@ -47,14 +50,27 @@ export async function readReportDocument(
   if (isSignedReport(report)) {
     return report.signedContent;
   }
-  const { checkinReportId, language } = report.draftContent;
-  const rental = await getRecord(executor, 'rental', report.rentalId);
+  const draft = await refreshDraft(executor, report);
+  const document = await readDraftDocument(executor, draft, texts);
+  return document.ownerSignature &&
+    !(await hasOwnerSignedFigures(executor, document))
+    ? { ...document, ownerSignature: null }
+    : document;
+}
+
+async function readDraftDocument(
+  executor: Executor,
+  draft: DraftReport,
+  texts: Texts,
+): Promise<ReportDocument> {
+  const { checkinReportId, language } = draft.draftContent;
+  const rental = await getRecord(executor, 'rental', draft.rentalId);
   const checkin = checkinReportId
     ? await getSignedReport(executor, checkinReportId)
     : null;
   const agreedTerms = checkin?.signedContent.rental;
 
-  return assembleDraftDocument(report, {
+  return assembleDraftDocument(draft, {
     // A return is settled at the default rates that the renter signed, not at today's.
     rental: agreedTerms
       ? {

@@ -8,7 +8,7 @@ import {
   toWallTime,
 } from './time';
 
-export type RentalPeriod = Pick<Rental, 'startAt' | 'endAt'>;
+type RentalPeriod = Pick<Rental, 'startAt' | 'endAt'>;
 
 type GetUtcOffsetMinutes = (timeMs: number) => number;
 

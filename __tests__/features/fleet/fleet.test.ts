@@ -9,7 +9,7 @@ import {
   typeText,
 } from '../../../test/renderApp';
 import { addRental, addVehicle, completeReport } from '../../../test/scenarios';
-import { TestPhone } from '../../../test/testPhone';
+import type { TestPhone } from '../../../test/testPhone';
 
 let phone: TestPhone;
 

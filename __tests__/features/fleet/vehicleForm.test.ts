@@ -17,7 +17,7 @@ import {
   completeReport,
   FIRST_PAGE,
 } from '../../../test/scenarios';
-import { TestPhone } from '../../../test/testPhone';
+import type { TestPhone } from '../../../test/testPhone';
 
 let phone: TestPhone;
 

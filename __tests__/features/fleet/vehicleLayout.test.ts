@@ -9,7 +9,7 @@ import {
   typeText,
 } from '../../../test/renderApp';
 import { addVehicle } from '../../../test/scenarios';
-import { TestPhone } from '../../../test/testPhone';
+import type { TestPhone } from '../../../test/testPhone';
 
 let phone: TestPhone;
 let vehicleId: string;

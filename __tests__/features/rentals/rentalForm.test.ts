@@ -1,54 +1,22 @@
 import { screen } from '@testing-library/react-native';
 
 import { PAGE_SIZE } from '../../../src/domain/summaries';
-import type { StackRoutes } from '../../../src/shared/types/navigation';
 import { createTestPhone } from '../../../test/createTestPhone';
-import { buildRates } from '../../../test/factories/records';
+import { pressControl, typeText } from '../../../test/renderApp';
 import {
-  closeApp,
-  openScreen,
-  pressControl,
-  renderApp,
-  setSwitch,
-  typeText,
-} from '../../../test/renderApp';
-import {
-  addRental,
-  addRenter,
-  addVehicle,
-  FIRST_PAGE,
-} from '../../../test/scenarios';
-import { TestPhone } from '../../../test/testPhone';
+  openCompleteRentalForm,
+  openRentalForm,
+  readStoredRental,
+  saveRental,
+} from '../../../test/rentalFormSteps';
+import { addRental, addRenter, addVehicle } from '../../../test/scenarios';
+import type { TestPhone } from '../../../test/testPhone';
 
 let phone: TestPhone;
 
 beforeEach(async () => {
   phone = await createTestPhone();
 });
-
-async function openForm(params?: StackRoutes['RentalForm']) {
-  await renderApp(phone);
-  await openScreen('RentalForm', params);
-}
-
-/** Opens a new rental that can be saved as it is. */
-async function openCompleteForm() {
-  await openForm({
-    vehicleId: await addVehicle(phone),
-    renterId: await addRenter(phone),
-  });
-}
-
-async function readStoredRental() {
-  await closeApp(phone);
-  const [summary] = await phone.services.rentals.listRentals({}, FIRST_PAGE);
-  return summary?.rental;
-}
-
-async function saveRental() {
-  await pressControl('Save rental');
-  return readStoredRental();
-}
 
 async function selectDay(fieldName: RegExp, day: RegExp) {
   await pressControl(fieldName);
@@ -64,7 +32,7 @@ describe('vehicle and renter', () => {
   it('preselects an only vehicle', async () => {
     await addVehicle(phone);
 
-    await openForm();
+    await openRentalForm(phone);
 
     expect(await findButton(/^Vehicle, Horizon 600/)).toBeOnTheScreen();
   });
@@ -72,7 +40,7 @@ describe('vehicle and renter', () => {
   it('asks for a vehicle and a renter', async () => {
     await addVehicle(phone);
     await addVehicle(phone, { name: 'Coastline' });
-    await openForm();
+    await openRentalForm(phone);
 
     await pressControl('Save rental');
 
@@ -81,7 +49,7 @@ describe('vehicle and renter', () => {
   });
 
   it('adds the first vehicle and renter in place, and keeps what was typed', async () => {
-    await openForm();
+    await openRentalForm(phone);
     await typeText('Notes', 'Arrives by train');
 
     await pressControl('Vehicle, Add your first vehicle');
@@ -104,7 +72,7 @@ describe('vehicle and renter', () => {
       await addRenter(phone, { fullName: `Alex ${index}` });
     }
     await addRenter(phone, { fullName: 'Zoé Müller' });
-    await openForm();
+    await openRentalForm(phone);
 
     await pressControl('Renter, Choose a renter');
     await typeText('Name, e-mail or phone', 'zoe');
@@ -114,7 +82,7 @@ describe('vehicle and renter', () => {
   });
 
   it('gives a new renter the name that was searched for', async () => {
-    await openCompleteForm();
+    await openCompleteRentalForm(phone);
     await pressControl(/^Renter, /);
     await typeText('Name, e-mail or phone', 'Tom Hale');
 
@@ -129,7 +97,7 @@ describe('vehicle and renter', () => {
     const { rentalId } = await addRental(phone);
     await phone.services.drafts.startDraft(rentalId, 'checkin');
 
-    await openForm({ rentalId });
+    await openRentalForm(phone, { rentalId });
 
     expect(await findButton(/^Vehicle, Horizon/)).toBeDisabled();
     expect(await findButton(/^Renter, Camille/)).toBeDisabled();
@@ -138,41 +106,41 @@ describe('vehicle and renter', () => {
 
 describe('dates', () => {
   it('moves the proposed return with the pick-up', async () => {
-    await openCompleteForm();
+    await openCompleteRentalForm(phone);
 
     await selectDay(/^Pick-up, /, /\b8 June 2027/);
 
-    expect(await saveRental()).toMatchObject({
+    expect(await saveRental(phone)).toMatchObject({
       startAt: '2027-06-08T08:00:00.000Z',
       endAt: '2027-06-15T08:00:00.000Z',
     });
   });
 
   it('keeps a return that the user chose', async () => {
-    await openCompleteForm();
+    await openCompleteRentalForm(phone);
 
     await selectDay(/^Return, /, /20 June 2027/);
     await selectDay(/^Pick-up, /, /\b8 June 2027/);
 
-    expect((await saveRental()).endAt).toBe('2027-06-20T08:00:00.000Z');
+    expect((await saveRental(phone)).endAt).toBe('2027-06-20T08:00:00.000Z');
   });
 
   it('refuses a return that is not after the pick-up', async () => {
-    await openCompleteForm();
+    await openCompleteRentalForm(phone);
 
     await selectDay(/^Return, /, /\b5 June 2027/);
 
     expect(
       screen.getByText('The return has to be after the pick-up.'),
     ).toBeOnTheScreen();
-    expect(await saveRental()).toBeUndefined();
+    expect(await saveRental(phone)).toBeUndefined();
   });
 });
 
 describe('warnings', () => {
   it('names an overlapping rental', async () => {
     const { vehicleId, renterId } = await addRental(phone);
-    await openForm({ vehicleId, renterId });
+    await openRentalForm(phone, { vehicleId, renterId });
 
     await pressControl('Save rental');
 
@@ -185,126 +153,34 @@ describe('warnings', () => {
 
   it('saves nothing while the licence expires before the return', async () => {
     await addVehicle(phone);
-    await openForm({
+    await openRentalForm(phone, {
       renterId: await addRenter(phone, { licenceExpiry: '2027-06-07' }),
     });
 
     await pressControl('Save rental');
 
     expect(screen.getByText(/valid only until 7 June 2027/)).toBeOnTheScreen();
-    expect(await readStoredRental()).toBeUndefined();
+    expect(await readStoredRental(phone)).toBeUndefined();
   });
 
   it('saves when the user accepts', async () => {
     await addVehicle(phone);
     const renterId = await addRenter(phone, { licenceExpiry: '2027-06-07' });
-    await openForm({ renterId });
+    await openRentalForm(phone, { renterId });
 
     await pressControl('Save rental');
     await pressControl('Save anyway');
 
-    expect(await readStoredRental()).toMatchObject({ renterId });
+    expect(await readStoredRental(phone)).toMatchObject({ renterId });
   });
 
   it('does not repeat them for an edit of the notes', async () => {
     const renterId = await addRenter(phone, { licenceExpiry: '2027-06-07' });
     const { rentalId } = await addRental(phone, { renterId });
-    await openForm({ rentalId });
+    await openRentalForm(phone, { rentalId });
 
     await typeText('Notes', 'Brings a dog');
 
-    expect((await saveRental()).notes).toBe('Brings a dog');
-  });
-});
-
-describe('deposit', () => {
-  it.each(['150000', '1 500,00', '1,500.00'])(
-    'reads %s as €1,500.00',
-    async text => {
-      await openCompleteForm();
-
-      await typeText('Deposit', text);
-
-      expect(screen.getByLabelText('Deposit')).toHaveDisplayValue('€1,500.00');
-      expect((await saveRental()).depositCents).toBe(150_000);
-    },
-  );
-
-  it('starts from the latest rental of the selected vehicle', async () => {
-    await addRental(phone, { depositCents: 80_000 });
-    await addVehicle(phone, { name: 'Coastline' });
-    await openForm();
-
-    await pressControl(/^Vehicle, /);
-    await pressControl(/Horizon 600/, 'radio');
-
-    expect(await screen.findByDisplayValue('€800.00')).toBeOnTheScreen();
-  });
-
-  it('keeps a typed amount when the vehicle is selected', async () => {
-    await addRental(phone, { depositCents: 80_000 });
-    await addVehicle(phone, { name: 'Coastline' });
-    await openForm();
-    await typeText('Deposit', '50000');
-
-    await pressControl(/^Vehicle, /);
-    await pressControl(/Horizon 600/, 'radio');
-
-    await findButton(/^Vehicle, Horizon 600/);
-    expect(screen.getByLabelText('Deposit')).toHaveDisplayValue('€500.00');
-  });
-
-  it('uses the currency of the account', async () => {
-    await phone.services.branding.updateBranding({ currency: 'GBP' });
-    await openCompleteForm();
-
-    expect((await saveRental()).currency).toBe('GBP');
-  });
-
-  it('stores another currency', async () => {
-    await openCompleteForm();
-
-    await pressControl('Currency, EUR');
-    await pressControl(/Swiss franc/, 'radio');
-
-    expect((await saveRental()).currency).toBe('CHF');
-  });
-});
-
-describe('rates and language', () => {
-  it('stores own rates, starting from those of the account', async () => {
-    await phone.services.branding.updateBranding({
-      rates: buildRates({ fuelLitrePriceCents: 190 }),
-    });
-    await openCompleteForm();
-
-    await setSwitch('Own rates for this rental', true);
-    await typeText('Distance included a day', '100');
-    await typeText('Price for each extra km', '30');
-
-    expect((await saveRental()).rates).toEqual({
-      includedKmPerDay: 100,
-      extraKmPriceCents: 30,
-      fuelLitrePriceCents: 190,
-    });
-  });
-
-  it('ignores invalid rates that were switched off again', async () => {
-    await openCompleteForm();
-    await setSwitch('Own rates for this rental', true);
-    await typeText('Distance included a day', '100.5');
-
-    await setSwitch('Own rates for this rental', false);
-
-    expect((await saveRental()).rates).toBeNull();
-  });
-
-  it('stores the language of the renter', async () => {
-    await openCompleteForm();
-
-    await pressControl('Renter’s language, English');
-    await pressControl('Deutsch', 'radio');
-
-    expect((await saveRental()).language).toBe('de');
+    expect((await saveRental(phone)).notes).toBe('Brings a dog');
   });
 });

@@ -17,7 +17,7 @@ import {
   prepareDraft,
   signReport,
 } from '../../../test/scenarios';
-import { TestPhone } from '../../../test/testPhone';
+import type { TestPhone } from '../../../test/testPhone';
 
 let phone: TestPhone;
 let rentalId: string;

@@ -10,7 +10,7 @@ import {
   renderApp,
 } from '../../../test/renderApp';
 import { addRental, addVehicle, completeReport } from '../../../test/scenarios';
-import { TestPhone } from '../../../test/testPhone';
+import type { TestPhone } from '../../../test/testPhone';
 
 let phone: TestPhone;
 

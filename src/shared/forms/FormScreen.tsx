@@ -1,6 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import type { ScrollView } from 'react-native';
 
 import { Banner } from '../components/Banner';
 import { Button } from '../components/Button';

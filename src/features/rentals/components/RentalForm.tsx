@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import type { ScrollView } from 'react-native';
 
 import { FormTextField } from '../../../shared/components/FormTextField';
 import { Notice } from '../../../shared/components/Notice';

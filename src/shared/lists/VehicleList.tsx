@@ -36,6 +36,7 @@ export function VehicleList({
     <PagedList
       {...listProps}
       query={query}
+      scrollResetKey={searchTerm}
       gap={spacing.md}
       getKey={({ vehicle }) => vehicle.id}
       renderItem={summary => (

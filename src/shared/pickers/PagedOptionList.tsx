@@ -47,6 +47,7 @@ export function PagedOptionList<Item>({
     <View role="radiogroup" style={styles.list}>
       <PagedList
         query={query}
+        scrollResetKey={searchTerm}
         getKey={item => buildOption(item).value}
         renderItem={renderOption}
         emptyState={<NoOptions searchTerm={searchTerm} />}

@@ -46,7 +46,7 @@ export function RentalListScreen() {
       floatingButton={!hasNoRentals && <FloatingButton {...addAction} />}
     >
       <PagedList
-        key={status}
+        scrollResetKey={status}
         query={query}
         gap={spacing.md}
         hasFloatingButton={!hasNoRentals}

@@ -49,6 +49,7 @@ export function RenterListScreen() {
     >
       <PagedList
         query={query}
+        scrollResetKey={searchTerm}
         hasFloatingButton={hasRenters}
         getKey={({ renter }) => renter.id}
         renderItem={({ renter }, index, summaries) => (

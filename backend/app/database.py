@@ -19,9 +19,24 @@ async def open_database(
         settings.sqlalchemy_url, pool_size=POOL_SIZE, max_overflow=0, hide_parameters=True
     )
     try:
-        yield async_sessionmaker(engine, autobegin=False, expire_on_commit=False)
+        yield async_sessionmaker(
+            engine,
+            autobegin=False,
+            expire_on_commit=False,
+            info={"pool_semaphore": asyncio.Semaphore(POOL_SIZE)},
+        )
     finally:
         await engine.dispose()
+
+
+@asynccontextmanager
+async def begin_transaction(session: AsyncSession) -> AsyncIterator[None]:
+    """Begin a transaction, waiting for a free connection in first-in, first-out order.
+
+    The pool alone lets a new caller overtake a waiting one, which starves requests under load.
+    """
+    async with session.info["pool_semaphore"], session.begin():
+        yield
 
 
 def run_with_session(

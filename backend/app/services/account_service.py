@@ -2,6 +2,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from app.database import begin_transaction
 from app.errors import InvalidCodeError
 from app.repositories import (
     account_repository,
@@ -19,7 +20,7 @@ async def sign_in_device(
     session: AsyncSession, settings: Settings, request: SignInRequest, client_ip: str
 ) -> SignInResponse:
     email = await challenge_service.redeem_code(session, settings, request, client_ip)
-    async with session.begin():
+    async with begin_transaction(session):
         account = await account_repository.get_or_create_account(session, email)
         device_id = await device_repository.create_device(session, account.id, request.device_name)
     return SignInResponse(
@@ -37,7 +38,7 @@ async def delete_account(
 ) -> None:
     """Delete the account's rows. The purge job removes any files that the caller does not."""
     email = await challenge_service.redeem_code(session, settings, submission, client_ip)
-    async with session.begin():
+    async with begin_transaction(session):
         if email != await account_repository.find_email(session, account_id):
             raise InvalidCodeError
         await account_repository.delete_account(session, account_id)

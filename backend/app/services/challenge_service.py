@@ -9,6 +9,7 @@ from uuid import UUID
 from celery import Celery
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from app.database import begin_transaction
 from app.errors import DomainError, InvalidCodeError
 from app.models import Challenge
 from app.repositories import challenge_repository
@@ -36,7 +37,7 @@ async def create_challenge(
     request: CodeRequest,
     client_ip: str,
 ) -> UUID:
-    async with session.begin():
+    async with begin_transaction(session):
         await consume_quota(
             session,
             settings,
@@ -55,7 +56,7 @@ async def create_challenge(
 async def send_code(session: AsyncSession, settings: Settings, challenge_id: UUID) -> None:
     """Generate the code in the mail job, so that the broker never stores it."""
     code = f"{secrets.randbelow(1_000_000):06d}"
-    async with session.begin():
+    async with begin_transaction(session):
         challenge = await challenge_repository.set_code_hmac(
             session, challenge_id, compute_code_hmac(settings, challenge_id, code)
         )
@@ -71,7 +72,7 @@ async def redeem_code(
     """Consume the challenge and return the address that its code was sent to."""
     # The attempt is committed as a wrong code before the comparison, so that concurrent
     # guesses cannot exceed a limit. A correct code is refunded.
-    async with session.begin():
+    async with begin_transaction(session):
         challenge = await consume_attempt(session, submission.challenge_id)
         limits = (
             RateLimit("wrong-code", client_ip, settings.wrong_codes_per_ip_per_day, DAY),
@@ -83,7 +84,7 @@ async def redeem_code(
     if not hmac.compare_digest(submitted_hmac, challenge.code_hmac or b""):
         raise InvalidCodeError
 
-    async with session.begin():
+    async with begin_transaction(session):
         if not await challenge_repository.delete_challenge(session, challenge.id):
             raise InvalidCodeError
         await refund_quota(session, settings, *limits)

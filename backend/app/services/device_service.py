@@ -3,6 +3,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from app.database import begin_transaction
 from app.errors import AccountDeletedError, AuthenticationError
 from app.repositories import account_repository, device_repository, notification_repository
 from app.schemas.auth import DeviceResponse
@@ -20,7 +21,7 @@ async def authenticate_device(
     identity = decode_token(settings, token)
     account_id, device_id = identity.account_id, identity.device_id
 
-    async with session.begin():
+    async with begin_transaction(session):
         # Every request runs this, and without BEGIN and COMMIT it is one round trip.
         await session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
         last_seen_at = await device_repository.find_last_seen_time(session, account_id, device_id)
@@ -40,7 +41,7 @@ async def authenticate_device(
 
 
 async def list_devices(session: AsyncSession, identity: DeviceIdentity) -> list[DeviceResponse]:
-    async with session.begin():
+    async with begin_transaction(session):
         devices = await device_repository.list_devices(
             session, identity.account_id, seen_after=datetime.now(UTC) - MAX_IDLE_TIME
         )
@@ -57,7 +58,7 @@ async def list_devices(session: AsyncSession, identity: DeviceIdentity) -> list[
 
 
 async def revoke_device(session: AsyncSession, account_id: UUID, device_id: UUID) -> None:
-    async with session.begin():
+    async with begin_transaction(session):
         await device_repository.delete_device(session, account_id, device_id)
         # Each notified socket checks its token again, so the revoked one closes.
         await notification_repository.notify_account(session, account_id)

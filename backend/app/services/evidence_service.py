@@ -6,6 +6,7 @@ from uuid import UUID
 import orjson
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from app.database import begin_transaction
 from app.errors import NotFoundError
 from app.models import Media, RecordPdf
 from app.repositories import media_repository, pdf_repository, record_repository
@@ -39,7 +40,7 @@ async def export_evidence(
     session: AsyncSession, store: MediaStore, account_id: UUID, rental_id: UUID
 ) -> EvidenceArchive:
     """Run every query first, so that a slow download holds no database connection."""
-    async with session.begin():
+    async with begin_transaction(session):
         records = await record_repository.list_signed_records(session, account_id, rental_id)
         if not records:
             raise NotFoundError(f"rental {rental_id} has no signed report")

@@ -2,6 +2,7 @@ from datetime import timedelta
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from app.database import begin_transaction
 from app.repositories import (
     account_repository,
     broker_repository,
@@ -17,12 +18,12 @@ PARTIAL_FILE_LIFETIME = timedelta(hours=1)
 
 
 async def check_database(session: AsyncSession) -> None:
-    async with session.begin():
+    async with begin_transaction(session):
         await server_state_repository.get_epoch(session)
 
 
 async def purge_expired_data(session: AsyncSession, settings: Settings, store: MediaStore) -> None:
-    async with session.begin():
+    async with begin_transaction(session):
         await challenge_repository.delete_expired_challenges(session)
         await rate_limit_repository.delete_expired_counters(session)
         if settings.broker_url is None:
@@ -37,7 +38,7 @@ async def purge_expired_data(session: AsyncSession, settings: Settings, store: M
 
 async def complete_restore(session: AsyncSession) -> None:
     """A backup revives revoked tokens and used codes, and lacks changes that devices hold."""
-    async with session.begin():
+    async with begin_transaction(session):
         await server_state_repository.replace_epoch(session)
         await device_repository.delete_all_devices(session)
         await challenge_repository.delete_all_challenges(session)

@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from app.database import begin_transaction
 from app.errors import AccountDeletedError, DomainError, NotFoundError
 from app.limits import MAX_MEDIA_BYTES
 from app.models import Media
@@ -75,7 +76,10 @@ async def store_media(
     remote_key = build_remote_key(account_id, upload.media_id)
     # The row is locked before the file is published, and committed after. A conflicting
     # upload therefore never replaces a file, and a committed row always has one.
-    async with store.stage_file(remote_key, upload.content) as partial_path, session.begin():
+    async with (
+        store.stage_file(remote_key, upload.content) as partial_path,
+        begin_transaction(session),
+    ):
         await register_upload(session, account_id, upload)
         await store.publish_file(partial_path, remote_key)
     return remote_key
@@ -103,7 +107,7 @@ async def register_upload(session: AsyncSession, account_id: UUID, upload: Uploa
 async def read_media(
     session: AsyncSession, store: MediaStore, account_id: UUID, media_id: UUID
 ) -> tuple[Media, bytes]:
-    async with session.begin():
+    async with begin_transaction(session):
         media = await media_repository.find_media(session, account_id, media_id)
     if media is None or (content := await read_verified_content(store, media)) is None:
         raise NotFoundError(f"media {media_id} is not stored")
@@ -121,11 +125,11 @@ async def read_verified_content(store: MediaStore, media: Media) -> bytes | None
 
 
 async def recheck_media_hashes(session: AsyncSession, store: MediaStore) -> None:
-    async with session.begin():
+    async with begin_transaction(session):
         due_media = await media_repository.list_media_due_for_check(
             session, CHECK_INTERVAL, CHECK_BATCH_SIZE
         )
     for media in due_media:
         is_intact = await read_verified_content(store, media) is not None
-        async with session.begin():
+        async with begin_transaction(session):
             await media_repository.save_check_result(session, media, is_intact)

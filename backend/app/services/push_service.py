@@ -3,6 +3,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from app.database import begin_transaction
 from app.errors import AccountDeletedError, OpRejectedError
 from app.repositories import account_repository, push_repository, record_repository
 from app.schemas.base import JsonObject
@@ -22,7 +23,7 @@ async def apply_ops(
         except OpRejectedError as error:
             results[index] = build_rejection(raw_op["id"], error)
 
-    async with session.begin():
+    async with begin_transaction(session):
         batch = await start_batch(session, account_id, [op.record_id for op in valid_ops.values()])
         for index, op in valid_ops.items():
             try:

@@ -35,7 +35,8 @@ export interface Backend {
 }
 
 const SECRET_BYTE_COUNT = 32;
-const API_COMMAND = 'uvicorn app.main:app --log-level warning';
+const API_COMMAND =
+  'uvicorn app.main:app --timeout-keep-alive 75 --log-level warning';
 const WORKER_COMMAND =
   'celery --quiet --app app.tasks.worker worker --pool solo --loglevel warning';
 

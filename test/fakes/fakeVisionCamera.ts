@@ -4,12 +4,14 @@ type Props = Record<string, unknown>;
 
 interface FakeVisionCameraOptions {
   hasTorch?: boolean;
+  capturePhotoToFile?: () => Promise<{ filePath: string }>;
   takeSnapshot?: () => Promise<unknown>;
 }
 
 /** The part of react-native-vision-camera that the adapter uses. `state` records its input. */
 export function createFakeVisionCamera({
   hasTorch = true,
+  capturePhotoToFile = async () => ({ filePath: '/tmp/photo.jpg' }),
   takeSnapshot,
 }: FakeVisionCameraOptions = {}) {
   const torchModes: string[] = [];
@@ -30,7 +32,7 @@ export function createFakeVisionCamera({
 
   function useOutput(options: Props) {
     state.outputOptions = options;
-    return { capturePhotoToFile: async () => ({ filePath: '/tmp/photo.jpg' }) };
+    return { capturePhotoToFile };
   }
 
   const library = {

@@ -4,8 +4,11 @@ import { createRef } from 'react';
 import { createCamera } from '../../../src/adapters/camera/camera';
 import { createFakeVisionCamera } from '../../../test/fakes/fakeVisionCamera';
 
-function renderCameraView({ hasTorch, ...props } = {}) {
-  const { library, state } = createFakeVisionCamera({ hasTorch });
+function renderCameraView({ hasTorch, capturePhotoToFile, ...props } = {}) {
+  const { library, state } = createFakeVisionCamera({
+    hasTorch,
+    capturePhotoToFile,
+  });
   const { CameraView } = createCamera(library, 'android');
   render(<CameraView isActive onReady={() => {}} {...props} />);
   return state;
@@ -65,6 +68,17 @@ describe('CameraView', () => {
     renderCameraView({ ref });
 
     expect(await ref.current.capturePhoto()).toBe('/tmp/photo.jpg');
+  });
+
+  it('rejects a capture that never completes', async () => {
+    jest.useFakeTimers();
+    const ref = createRef();
+    renderCameraView({ ref, capturePhotoToFile: () => new Promise(() => {}) });
+    const result = ref.current.capturePhoto();
+
+    jest.advanceTimersByTime(15_000);
+
+    await expect(result).rejects.toThrow('capturePhoto timed out');
   });
 
   it.each([true, false])(

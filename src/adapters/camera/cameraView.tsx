@@ -2,8 +2,11 @@ import { useImperativeHandle, type ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { CameraViewProps } from '../../interfaces/Camera';
+import { applyTimeout } from '../applyTimeout';
 import type { CameraLibrary } from './CameraLibrary';
 import { useViewfinder } from './useViewfinder';
+
+const CAPTURE_TIMEOUT_MS = 15_000;
 
 export function createCameraView({
   Camera,
@@ -24,7 +27,11 @@ export function createCameraView({
 
     useImperativeHandle(ref, () => ({
       async capturePhoto() {
-        const { filePath } = await photoOutput.capturePhotoToFile({}, {});
+        const { filePath } = await applyTimeout(
+          photoOutput.capturePhotoToFile({}, {}),
+          CAPTURE_TIMEOUT_MS,
+          'capturePhoto',
+        );
         return filePath;
       },
     }));

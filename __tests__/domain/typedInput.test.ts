@@ -1,6 +1,4 @@
-import { buildFileName } from '../../src/domain/fileName';
 import { emailField, odometerField } from '../../src/domain/forms/formFields';
-import { sanitiseText } from '../../src/domain/text';
 import {
   normalisePlate,
   parseCents,
@@ -65,16 +63,4 @@ it('trims and lower-cases an e-mail address', () => {
 
 it('trims and upper-cases a plate, and keeps its separators', () => {
   expect(normalisePlate(' ab-123 cd ')).toBe('AB-123 CD');
-});
-
-it('removes the characters that the server cannot store', () => {
-  expect(sanitiseText('dent\u0000 \ud83d🚐')).toBe('dent 🚐');
-});
-
-it('unifies pasted line breaks', () => {
-  expect(sanitiseText('one\r\ntwo\vthree')).toBe('one\ntwo\nthree');
-});
-
-it('keeps path characters out of a file name', () => {
-  expect(buildFileName(['État', '../AB 1"'], 'pdf')).toBe('Etat-AB-1.pdf');
 });

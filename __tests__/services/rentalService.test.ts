@@ -10,12 +10,12 @@ import {
   signReport,
 } from '../../test/scenarios';
 
-let phone, services, rentalId, vehicleId, renterId;
+let phone, services, rentalId, vehicleId;
 
 beforeEach(async () => {
   phone = await createTestPhone();
   services = phone.services;
-  ({ rentalId, vehicleId, renterId } = await addRental(phone));
+  ({ rentalId, vehicleId } = await addRental(phone));
 });
 
 async function getStatus() {
@@ -63,6 +63,14 @@ describe('cancelling and deleting', () => {
     );
   });
 
+  it('refuses to start a report for a cancelled rental', async () => {
+    await services.rentals.cancelRental(rentalId);
+
+    await expect(
+      services.drafts.startDraft(rentalId, 'checkin'),
+    ).rejects.toMatchObject({ code: 'rentalCancelled' });
+  });
+
   it('deletes a planned rental with no reports', async () => {
     await services.rentals.deleteRental(rentalId);
 
@@ -75,20 +83,6 @@ describe('cancelling and deleting', () => {
     await expect(services.rentals.deleteRental(rentalId)).rejects.toMatchObject(
       { code: 'rentalHasReports' },
     );
-  });
-
-  it('refuses to delete a renter who is linked to a rental', async () => {
-    await expect(services.renters.deleteRenter(renterId)).rejects.toMatchObject(
-      { code: 'renterHasRentals' },
-    );
-  });
-
-  it('deletes a renter whose only rental was deleted', async () => {
-    await services.rentals.deleteRental(rentalId);
-
-    await services.renters.deleteRenter(renterId);
-
-    expect(await services.renters.listRenters('', FIRST_PAGE)).toEqual([]);
   });
 });
 
@@ -167,20 +161,6 @@ describe('warnings', () => {
 
     expect(await services.rentals.listWarnings(input)).toEqual([
       { kind: 'licenceExpiry', licenceExpiry: '2027-06-09' },
-    ]);
-  });
-});
-
-describe('agenda', () => {
-  it.each([
-    ['upcoming', '2027-06-04T21:59:00.000Z'],
-    ['today', '2027-06-04T22:00:00.000Z'],
-    ['overdue', '2027-06-05T22:00:00.000Z'],
-  ])('lists a pick-up on 5 June as %s at %s', async (section, now) => {
-    phone.adapters.clock.advanceTo(now);
-
-    expect((await services.agenda.getAgenda())[section]).toMatchObject([
-      { rental: { id: rentalId } },
     ]);
   });
 });

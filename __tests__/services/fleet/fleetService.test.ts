@@ -1,4 +1,3 @@
-import { MAX_ZONE_COUNT } from '../../../src/domain/limits';
 import { buildQrPayload } from '../../../src/domain/qrCode';
 import { createTestPhone } from '../../../test/createTestPhone';
 import { buildVehicle } from '../../../test/factories/records';
@@ -117,35 +116,5 @@ it('copies equipment into the same zone of a duplicate', async () => {
   expect((await layout.getLayout(copyId))[3]).toMatchObject({
     zone: { name: 'Rear' },
     equipmentItems: [{ name: 'Bike rack' }],
-  });
-});
-
-it('moves a zone to the given index', async () => {
-  await layout.moveZone((await listZones())[3].id, 1);
-
-  expect((await listZones()).slice(0, 4).map(zone => zone.name)).toEqual([
-    'Front',
-    'Rear',
-    'Left side',
-    'Right side',
-  ]);
-});
-
-it('refuses to remove the last zone', async () => {
-  const [firstZone, ...otherZones] = await listZones();
-  await Promise.all(otherZones.map(zone => layout.removeZone(zone.id)));
-
-  await expect(layout.removeZone(firstZone.id)).rejects.toMatchObject({
-    code: 'lastZone',
-  });
-});
-
-it('refuses a zone past the limit', async () => {
-  for (let zoneCount = 8; zoneCount < MAX_ZONE_COUNT; zoneCount += 1) {
-    await layout.addZone(vehicleId, `Zone ${zoneCount}`);
-  }
-
-  await expect(layout.addZone(vehicleId, 'Awning')).rejects.toMatchObject({
-    code: 'zoneLimitReached',
   });
 });

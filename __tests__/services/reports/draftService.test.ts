@@ -62,6 +62,15 @@ it('refuses a second check-in', async () => {
   ).rejects.toMatchObject({ code: 'reportAlreadySigned' });
 });
 
+it('refuses a second check-out', async () => {
+  await completeReport(phone, rentalId);
+  await signReport(phone, await prepareDraft(phone, rentalId, 'checkout'));
+
+  await expect(
+    services.drafts.startDraft(rentalId, 'checkout'),
+  ).rejects.toMatchObject({ code: 'reportAlreadySigned' });
+});
+
 it('refuses a check-out before the check-in is finalised', async () => {
   await signReport(phone, await prepareDraft(phone, rentalId));
 
@@ -70,11 +79,11 @@ it('refuses a check-out before the check-in is finalised', async () => {
   ).rejects.toMatchObject({ code: 'checkinNotFinalised' });
 });
 
-it('refuses fuel above eight eighths', async () => {
+it.each([-1, 4.5, 9])('refuses %d eighths of fuel', async fuelEighths => {
   const reportId = await services.drafts.startDraft(rentalId, 'checkin');
 
   await expect(
-    services.inspection.updateFields(reportId, { fuelEighths: 9 }),
+    services.inspection.updateFields(reportId, { fuelEighths }),
   ).rejects.toThrow('fuelEighths');
 });
 

@@ -157,23 +157,53 @@ it("snapshots the terms in the renter's language", async () => {
   );
 });
 
-it('closes the rental on a declaration, which is stored apart from the renter signature', async () => {
-  await completeReport(phone, rentalId);
-  const checkoutId = await prepareDraft(phone, rentalId, 'checkout');
-  await services.signing.signAsOwner(checkoutId, buildSignatureInput());
+it("keeps an item's name in a signed report after the item is renamed", async () => {
+  const { layout } = services;
+  const [{ zone }] = await layout.getLayout(vehicleId);
+  await layout.addEquipmentItems(vehicleId, [
+    { zoneId: zone.id, name: 'Ramps', expectedQty: 2 },
+  ]);
+  const nextRental = await addRental(phone, { vehicleId });
+  const checkinId = await completeReport(phone, nextRental.rentalId);
+  const [{ equipmentId }] = (await getDocument(phone, checkinId))
+    .equipmentEntries;
 
-  await services.signing.signDeclaration(checkoutId, {
-    ...buildSignatureInput('Sam Keller'),
-    reason: 'absent',
-    explanation: 'Keys in the box',
-  });
-  await services.pdfs.buildPendingPdfs();
+  await layout.updateEquipmentItem(equipmentId, { name: 'Chocks' });
 
-  expect(await getDocument(phone, checkoutId)).toMatchObject({
-    renterSignature: null,
-    declaration: { reason: 'absent', signature: { signerName: 'Sam Keller' } },
+  expect((await getDocument(phone, checkinId)).equipmentEntries).toMatchObject([
+    { nameSnapshot: 'Ramps' },
+  ]);
+});
+
+describe('a declaration at check-out', () => {
+  let checkoutId;
+
+  beforeEach(async () => {
+    await completeReport(phone, rentalId);
+    checkoutId = await prepareDraft(phone, rentalId, 'checkout');
+    await services.signing.signAsOwner(checkoutId, buildSignatureInput());
+    await services.signing.signDeclaration(checkoutId, {
+      ...buildSignatureInput('Sam Keller'),
+      reason: 'absent',
+      explanation: 'Keys in the box',
+    });
   });
-  expect((await services.rentals.getRental(rentalId)).status).toBe('closed');
+
+  it("is stored apart from the renter's signature", async () => {
+    expect(await getDocument(phone, checkoutId)).toMatchObject({
+      renterSignature: null,
+      declaration: {
+        reason: 'absent',
+        signature: { signerName: 'Sam Keller' },
+      },
+    });
+  });
+
+  it('closes the rental once its PDF is built', async () => {
+    await services.pdfs.buildPendingPdfs();
+
+    expect((await services.rentals.getRental(rentalId)).status).toBe('closed');
+  });
 });
 
 it("refuses a second check-in once another phone's has arrived", async () => {

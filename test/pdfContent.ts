@@ -3,6 +3,8 @@ import type { SignedContent } from '../src/domain/entities/report';
 import { listSignatures } from '../src/domain/mediaReferences';
 import type { PdfDocument } from '../src/pdf/pdfDocument';
 
+type PdfHtml = Pick<PdfDocument, 'html'>;
+
 const CHARACTERS_BY_ENTITY: Record<string, string> = {
   '&amp;': '&',
   '&lt;': '<',
@@ -26,7 +28,7 @@ export function buildPdfImages(
 }
 
 /** Returns each page's text, with every run of white space as one space. */
-export function listPageTexts({ html }: PdfDocument): string[] {
+export function listPageTexts({ html }: PdfHtml): string[] {
   return html
     .split('<div class="page">')
     .slice(1)
@@ -39,11 +41,11 @@ export function listPageTexts({ html }: PdfDocument): string[] {
     );
 }
 
-export function getPdfText(pdf: PdfDocument): string {
+export function getPdfText(pdf: PdfHtml): string {
   return listPageTexts(pdf).join(' ');
 }
 
-export function listImageUris({ html }: PdfDocument): string[] {
+export function listImageUris({ html }: PdfHtml): string[] {
   return html.match(/(?<= src=")[^"]+/g) ?? [];
 }
 

@@ -7,7 +7,7 @@ import { addZonePhoto, getDocument } from './scenarios';
 import { createNodeImageProcessor } from './skia';
 import { TestPhone } from './testPhone';
 
-export function countPdfPages(pdf: Buffer): number {
+function countPdfPages(pdf: Buffer): number {
   return pdf.toString('latin1').match(/\/Type \/Page\b/g)?.length ?? 0;
 }
 

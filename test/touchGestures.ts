@@ -4,7 +4,7 @@ import { performAction } from './renderApp';
 
 type View = Parameters<typeof fireEvent>[0];
 /** `[x, y]` from the view's top-left corner. */
-export type TouchPosition = [number, number];
+type TouchPosition = [number, number];
 
 const VIEW_PAGE_Y = 115;
 const FRAME_DURATION_MS = 16;

@@ -6,7 +6,6 @@ import { createTestPhone } from './createTestPhone';
 import {
   closeApp,
   openScreen,
-  performAction,
   pressControl,
   renderApp,
   typeText,
@@ -17,6 +16,7 @@ import {
   completeReport,
   getDocument,
 } from './scenarios';
+import { signPad } from './signingScreens';
 import type { TestPhone } from './testPhone';
 
 type VehicleOverrides = Parameters<typeof addVehicle>[1];
@@ -53,7 +53,7 @@ export async function openWizard(phone: TestPhone, reportId: string) {
   await openScreen('Wizard', { reportId });
 }
 
-export async function submitReadings(odometerText = '45000') {
+async function submitReadings(odometerText = '45000') {
   await typeText('Odometer', odometerText);
   await pressControl('Start walk-around');
 }
@@ -72,12 +72,11 @@ export async function confirmZones(zoneCount: number) {
 }
 
 /** From Review, through both signatures, to the PDF. */
-export async function signOnScreen({ adapters }: TestPhone) {
+export async function signOnScreen(phone: TestPhone) {
   await pressControl('Sign');
   for (const submitLabel of ['Sign and continue', 'Agree and sign']) {
     await screen.findByRole('button', { name: submitLabel });
-    await performAction(() => adapters.drawSignature());
-    await pressControl(submitLabel);
+    await signPad(phone, submitLabel);
   }
   await screen.findByRole('button', {
     name: 'Send to renter',

@@ -1,9 +1,7 @@
 import { useImperativeHandle } from 'react';
 import { useStore } from 'zustand';
 
-import { LANGUAGES } from '../../src/domain/entities/fields';
-import { ZONE_REGIONS } from '../../src/domain/entities/vehicle';
-import { getTranslator } from '../../src/i18n';
+import { findZoneRegion } from '../../src/i18n/domainText';
 import type { CameraViewProps } from '../../src/interfaces/Camera';
 import {
   buildDrawingUrl,
@@ -49,10 +47,8 @@ export function CameraView({
 }
 
 function findSubject(label: string): DrawingSubject {
-  const region = ZONE_REGIONS.find(candidate =>
-    LANGUAGES.some(
-      language => getTranslator(language)(`domain.zone.${candidate}`) === label,
-    ),
+  return (
+    findZoneRegion(label) ??
+    (DASHBOARD_LABEL.test(label) ? 'dashboard' : 'equipment')
   );
-  return region ?? (DASHBOARD_LABEL.test(label) ? 'dashboard' : 'equipment');
 }

@@ -1,5 +1,5 @@
 /** Fractions of the pad's width and height. */
-export type Stroke = { x: number; y: number }[];
+type Stroke = { x: number; y: number }[];
 
 const MAX_LETTER_COUNT = 7;
 const POINTS_PER_LETTER = 12;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { SyncOp } from '../domain/entities/media';
+import type { SyncOp } from '../domain/entities/syncOp';
 import type { Entity, SyncedRecord } from '../domain/entities/records';
 import type { Unsubscribe } from '../interfaces/Clock';
 import type { SocketRequest } from '../interfaces/HttpTransport';

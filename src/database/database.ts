@@ -19,7 +19,7 @@ export interface Database {
 }
 
 /** The statements of one schema version. */
-export type Migration = readonly string[];
+type Migration = readonly string[];
 
 /** Applies pending `migrations`, then serialises all access to `connection`. */
 export async function createDatabase(

@@ -7,11 +7,8 @@ import {
 } from 'drizzle-orm/sqlite-core';
 
 import type { AddendumDraft } from '../domain/entities/addendum';
-import type {
-  Media,
-  SyncFailureReason,
-  SyncOp,
-} from '../domain/entities/media';
+import type { Media } from '../domain/entities/media';
+import type { SyncFailureReason, SyncOp } from '../domain/entities/syncOp';
 
 export const media = sqliteTable('media', {
   id: text().primaryKey(),

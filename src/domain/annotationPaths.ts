@@ -15,7 +15,7 @@ export const ANNOTATION_COLOR_VALUES: Record<AnnotationColor, string> = {
 };
 
 /** Draw with no fill, and with round caps and joins. */
-export interface AnnotationPath {
+interface AnnotationPath {
   d: string;
   color: string;
   strokeWidth: number;

@@ -36,7 +36,7 @@ export type ChargeableChange =
       level: LevelComparison;
     };
 
-export interface RestorableCharge {
+interface RestorableCharge {
   kind: ProposedChargeKind;
   proposal: Charge;
   /** False when the owner edited the line instead. */

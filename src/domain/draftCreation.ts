@@ -21,7 +21,7 @@ import {
 } from './limits';
 import type { ZoneLayout } from './vehicleLayout';
 
-export interface DraftSources {
+interface DraftSources {
   type: ReportType;
   rental: Rental;
   vehicle: Vehicle;

@@ -1,5 +1,5 @@
 /** Each code has a message for users under the translation key `errors.<code>`. */
-export type RuleViolationCode =
+type RuleViolationCode =
   | 'addendumTextRequired'
   | 'chargeLimitReached'
   | 'checkinNotFinalised'
@@ -53,7 +53,7 @@ export class DomainError extends Error {
 }
 
 /** The user asked for something that a business rule forbids. */
-export class RuleViolationError extends DomainError {}
+class RuleViolationError extends DomainError {}
 
 /** A request that the user is waiting for failed. */
 export class RequestFailedError extends DomainError {}
@@ -86,7 +86,7 @@ export class StorageFullError extends DomainError {
 }
 
 /** `unreachable` may succeed later; `lost` means neither this device nor the server holds the file. */
-export type MediaUnavailableReason = 'unreachable' | 'lost';
+type MediaUnavailableReason = 'unreachable' | 'lost';
 
 export class MediaUnavailableError extends DomainError {
   readonly mediaId: string;

@@ -13,7 +13,7 @@ import { convertEighthsToLitres } from './fuel';
 import { MAX_AMOUNT_CENTS } from './limits';
 import { DAY_MS, HOUR_MS } from './time';
 
-export interface Settlement {
+interface Settlement {
   depositCents: number;
   chargedCents: number;
   returnCents: number;

@@ -1,5 +1,6 @@
 import type { Addendum } from './entities/addendum';
-import type { Media, SyncFailureReason } from './entities/media';
+import type { Media } from './entities/media';
+import type { SyncFailureReason } from './entities/syncOp';
 import type { Photo } from './entities/photo';
 import type { Entity } from './entities/records';
 import type { Inspection, Report, ReportType } from './entities/report';

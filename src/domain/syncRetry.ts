@@ -1,4 +1,4 @@
-import type { SyncFailureReason, SyncOp } from './entities/media';
+import type { SyncFailureReason, SyncOp } from './entities/syncOp';
 import { MINUTE_MS, toTimestamp } from './time';
 
 export const MAX_SYNC_ATTEMPT_COUNT = 10;

@@ -1,4 +1,4 @@
-import type { SyncFailureReason } from './entities/media';
+import type { SyncFailureReason } from './entities/syncOp';
 import { MINUTE_MS } from './time';
 
 const CLOCK_WARNING_SKEW_MS = 5 * MINUTE_MS;

@@ -2,7 +2,7 @@ const SPACES_AND_APOSTROPHES = /[\s'’]/g;
 const INVISIBLE_CHARACTERS = /[\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g;
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([.,])\d{3}(\1\d{3})*$/;
 
-export type WholeNumberResult =
+type WholeNumberResult =
   | { value: number; error: null }
   | { value: null; error: 'empty' | 'fraction' | 'invalid' };
 

@@ -1,6 +1,6 @@
 import type { ZoneRegion } from './entities/vehicle';
 
-export interface ZoneMapShape {
+interface ZoneMapShape {
   path: string;
   /** A `line` is stroked with round caps. An `area` is stroked and also tinted. */
   kind: 'line' | 'area';

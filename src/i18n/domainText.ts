@@ -1,6 +1,10 @@
 import { LANGUAGES, type Language } from '../domain/entities/fields';
 import type { Charge } from '../domain/entities/reportEntries';
-import { ZONE_REGIONS, type FuelType } from '../domain/entities/vehicle';
+import {
+  ZONE_REGIONS,
+  type FuelType,
+  type ZoneRegion,
+} from '../domain/entities/vehicle';
 import { DomainError, StorageFullError } from '../domain/errors';
 import { joinParts } from '../domain/text';
 import { getTranslator } from './index';
@@ -11,13 +15,18 @@ import {
   formatMoney,
 } from './numberFormat';
 
-/** Translates a default zone's name. A name that the user typed stays as typed. */
-export function translateZoneName(name: string, language: Language): string {
-  const region = ZONE_REGIONS.find(candidate =>
+/** Finds the default zone that has `name` in any language. */
+export function findZoneRegion(name: string): ZoneRegion | undefined {
+  return ZONE_REGIONS.find(region =>
     LANGUAGES.some(
-      source => getTranslator(source)(`domain.zone.${candidate}`) === name,
+      language => getTranslator(language)(`domain.zone.${region}`) === name,
     ),
   );
+}
+
+/** Translates a default zone's name. A name that the user typed stays as typed. */
+export function translateZoneName(name: string, language: Language): string {
+  const region = findZoneRegion(name);
   return region ? getTranslator(language)(`domain.zone.${region}`) : name;
 }
 

@@ -6,7 +6,7 @@ import { describeCharge } from './domainText';
 import { formatKilometres, formatMoney } from './numberFormat';
 import type { TextContext } from './textContext';
 
-export type SettlementSource = Pick<
+type SettlementSource = Pick<
   ReportDocument,
   'depositCents' | 'charges' | 'rental'
 >;

@@ -20,7 +20,7 @@ type WithoutVersion<Value> = Value extends unknown
   ? Omit<Value, 'updatedAt' | 'deleted'>
   : never;
 
-export interface RecordWriter {
+interface RecordWriter {
   saveRecord<E extends Entity>(
     transaction: Executor,
     entity: E,

@@ -1,26 +1,11 @@
 import { useEffect } from 'react';
 
 import type { PdfRenderer, PdfViewProps } from '../../src/interfaces/Pdf';
+import { getPdfText } from '../pdfContent';
 import type { FakeFileStore } from './fakeFileStore';
 
-const HTML_ENTITIES = {
-  '&lt;': '<',
-  '&gt;': '>',
-  '&quot;': '"',
-  '&#39;': "'",
-  '&amp;': '&',
-};
-
-/** Returns the visible text of a fake PDF, with each run of whitespace as one space. */
-export function extractPdfText(content: Buffer | string) {
-  return content
-    .toString()
-    .replace(/<style[^]*?<\/style>|<[^>]*>/g, ' ')
-    .replace(
-      /&[#\w]+;/g,
-      entity => HTML_ENTITIES[entity as keyof typeof HTML_ENTITIES] ?? entity,
-    )
-    .replace(/\s+/g, ' ');
+export function extractPdfText(fakePdf: Buffer) {
+  return getPdfText({ html: fakePdf.toString() });
 }
 
 /** A fake PDF is its HTML after a PDF header. */

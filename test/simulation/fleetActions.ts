@@ -9,12 +9,8 @@ async function pickRentalId({ phone, choice }: StepContext) {
   return pickItem(summaries, choice).rental.id;
 }
 
-export async function listAllVehicles({ services: { fleet } }: TestPhone) {
-  const searchTerm = '';
-  return [
-    ...(await fleet.listVehicles({ searchTerm, isArchived: false }, ALL_ROWS)),
-    ...(await fleet.listVehicles({ searchTerm, isArchived: true }, ALL_ROWS)),
-  ];
+export function listAllVehicles({ services }: TestPhone) {
+  return services.fleet.listVehicles({ searchTerm: '' }, ALL_ROWS);
 }
 
 async function pickVehicleId({ phone, choice }: StepContext) {

@@ -14,7 +14,7 @@ import type { TestPhone } from '../testPhone';
 import { listAllVehicles } from './fleetActions';
 import type { World } from './world';
 
-export interface Violations {
+interface Violations {
   lostSignedRecordCount: number;
   lostPhotoCount: number;
   divergedReplicaCount: number;

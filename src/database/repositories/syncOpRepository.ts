@@ -13,7 +13,7 @@ import {
   type SQL,
 } from 'drizzle-orm';
 
-import type { SyncOp } from '../../domain/entities/media';
+import type { SyncOp } from '../../domain/entities/syncOp';
 import type { Entity } from '../../domain/entities/records';
 import type { PageRequest } from '../../domain/summaries';
 import type { Executor } from '../database';

@@ -1,5 +1,3 @@
-import type { Entity } from './records';
-
 /** File content with its MIME type. Every consumer on the phone accepts base64. */
 export interface MediaContent {
   mime: string;
@@ -18,29 +16,4 @@ export interface Media {
   uploadedAt: string | null;
   /** The report, addendum or branding for which this device created the file. */
   ownerId: string | null;
-}
-
-export type SyncFailureReason =
-  | 'unreachable'
-  | 'timeout'
-  | 'serverError'
-  | 'serverBusy'
-  | 'storageError'
-  | 'refused'
-  | 'tooLarge'
-  | 'invalidRecord'
-  | 'signedContentChanged'
-  | 'fileMissing'
-  | 'fileDamaged';
-
-export interface SyncOp {
-  id: string;
-  entity: Entity | 'media';
-  entityId: string;
-  op: 'upsert' | 'delete';
-  /** `exhausted` used all its attempts; `rejected` was refused by the server. */
-  state: 'pending' | 'exhausted' | 'rejected';
-  attempts: number;
-  nextAttemptAt: string | null;
-  lastError: SyncFailureReason | null;
 }

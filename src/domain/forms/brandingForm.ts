@@ -25,7 +25,7 @@ export const brandingFormSchema = z.object({
 
 export type BrandingFormValues = z.infer<typeof brandingFormSchema>;
 
-export type BrandingDetails = Pick<
+type BrandingDetails = Pick<
   Branding,
   | 'logo'
   | 'companyName'

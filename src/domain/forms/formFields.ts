@@ -10,7 +10,6 @@ import {
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
   MAX_ODOMETER_KM,
-  MAX_REMARKS_LENGTH,
 } from '../limits';
 import { normaliseEmail, parseWholeNumber } from '../typedInput';
 
@@ -32,10 +31,6 @@ export const addressField = textField.max(
 export const noteField = textField.max(
   MAX_NOTE_LENGTH,
   'validation.noteTooLong',
-);
-export const remarksField = textField.max(
-  MAX_REMARKS_LENGTH,
-  'validation.remarksTooLong',
 );
 export const legalTextField = textField.max(
   MAX_LEGAL_TEXT_LENGTH,

@@ -12,7 +12,7 @@ import { GUTTER_PX } from '../layout/theme';
 import { buildPhoto, getFrameAspectRatio } from '../parts/photo';
 import type { PdfContext } from '../pdfDocument';
 
-export function buildColumnPair(before: Block, after: Block): Block {
+function buildColumnPair(before: Block, after: Block): Block {
   return buildRow([{ block: before }, { block: after }]);
 }
 

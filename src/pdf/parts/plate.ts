@@ -10,7 +10,7 @@ const BAND_WIDTH_PX = 7;
 const BORDER_PX = 1;
 const PADDING_PX = 6;
 
-export const PLATE_HEIGHT_PX = TEXT_STYLES.plate.lineHeightPx + 2 * BORDER_PX;
+const PLATE_HEIGHT_PX = TEXT_STYLES.plate.lineHeightPx + 2 * BORDER_PX;
 
 export function measurePlateWidthPx(plate: string): number {
   return (

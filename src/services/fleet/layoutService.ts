@@ -11,10 +11,7 @@ import type { ZoneLayout } from '../../domain/vehicleLayout';
 import { createRecordWriter } from '../recordWriter';
 import type { ServiceContext } from '../serviceContext';
 
-export type EquipmentInput = Pick<
-  EquipmentItem,
-  'zoneId' | 'name' | 'expectedQty'
->;
+type EquipmentInput = Pick<EquipmentItem, 'zoneId' | 'name' | 'expectedQty'>;
 
 /** A vehicle's zones and equipment. */
 export function createLayoutService(context: ServiceContext) {

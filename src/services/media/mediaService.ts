@@ -17,7 +17,7 @@ import { withTemporaryPath } from '../temporaryFiles';
 const MAX_CONCURRENT_DOWNLOAD_COUNT = 3;
 
 /** A PDF is referenced by id alone, so its download is checked against the server's hash. */
-export interface MediaLocator {
+interface MediaLocator {
   mediaId: string;
   sha256?: string;
 }

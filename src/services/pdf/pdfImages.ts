@@ -28,7 +28,7 @@ export interface PrintedPhoto {
   plate: string;
 }
 
-export interface PdfImageSources {
+interface PdfImageSources {
   media: MediaService;
   photoVariants: PhotoVariantService;
   imageProcessor: ImageProcessor;

@@ -29,7 +29,7 @@ import type { ServiceContext } from '../serviceContext';
 import { editAddendumDraft, readAddendumDraft } from './addendumDraft';
 import { getSignedReport } from './reportDocumentReader';
 
-export type UnsignedAddendumContent = Omit<
+type UnsignedAddendumContent = Omit<
   AddendumContent,
   'addendumId' | 'signature' | 'signedAt' | 'utcOffsetMinutes'
 >;

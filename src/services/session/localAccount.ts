@@ -57,8 +57,16 @@ export async function openLocalAccount(
   try {
     return await storage.database.runTransaction(async transaction => ({
       ...storage,
-      accountId: await initSetting(transaction, ACCOUNT_ID_SETTING, account.id),
-      deviceId: await initSetting(transaction, DEVICE_ID_SETTING, newDeviceId),
+      accountId: await initialiseSetting(
+        transaction,
+        ACCOUNT_ID_SETTING,
+        account.id,
+      ),
+      deviceId: await initialiseSetting(
+        transaction,
+        DEVICE_ID_SETTING,
+        newDeviceId,
+      ),
     }));
   } catch (error) {
     await closeLocalAccount(storage);
@@ -114,7 +122,7 @@ async function getDatabaseKey(
 }
 
 /** Returns the setting, writing `initialValue` when it is absent. */
-async function initSetting(
+async function initialiseSetting(
   transaction: Executor,
   key: string,
   initialValue: string,

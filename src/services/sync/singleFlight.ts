@@ -1,4 +1,4 @@
-export interface SingleFlight {
+interface SingleFlight {
   /** Starts the task, or repeats it once after the current run. */
   requestRun(): void;
   isRunning(): boolean;

@@ -3,7 +3,7 @@ import { findAccessLoss } from '../../api/authoriser';
 import type { Executor } from '../../database/database';
 import { updateMedia } from '../../database/repositories/mediaRepository';
 import { updateSyncOp } from '../../database/repositories/syncOpRepository';
-import type { SyncFailureReason, SyncOp } from '../../domain/entities/media';
+import type { SyncFailureReason, SyncOp } from '../../domain/entities/syncOp';
 import { applyFailure, type SyncFailure } from '../../domain/syncRetry';
 import { canSendRequests, type SyncContext } from './syncContext';
 

@@ -9,7 +9,7 @@ import {
   listSyncOps,
 } from '../../database/repositories/syncOpRepository';
 import { BRANDING_ID } from '../../domain/entities/branding';
-import type { SyncOp } from '../../domain/entities/media';
+import type { SyncOp } from '../../domain/entities/syncOp';
 import {
   isSignedRecord,
   type Entity,

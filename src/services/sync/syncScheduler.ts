@@ -22,8 +22,6 @@ interface SchedulerListeners {
   onLoopCompleted(): void;
 }
 
-export type SyncScheduler = ReturnType<typeof createSyncScheduler>;
-
 /** Decides when the sync loop runs, and runs one at a time. */
 export function createSyncScheduler(
   context: SyncContext,

@@ -1,6 +1,6 @@
 import type { Clock, Unsubscribe } from '../../interfaces/Clock';
 
-export interface Timer {
+interface Timer {
   /** Replaces the pending call, if there is one. */
   restart(delayMs: number): void;
   cancel(): void;

@@ -7,7 +7,8 @@ import {
   deleteSyncOp,
   listDueMediaOps,
 } from '../../database/repositories/syncOpRepository';
-import type { Media, SyncOp } from '../../domain/entities/media';
+import type { Media } from '../../domain/entities/media';
+import type { SyncOp } from '../../domain/entities/syncOp';
 import { isTransientFailure } from '../../domain/syncRetry';
 import { toTimestamp } from '../../domain/time';
 import {

@@ -13,6 +13,17 @@ body,
   flex-direction: column;
 }
 
+/* The app is unmounted while sample data is written. */
+#root:empty::after {
+  content: 'Preparing…';
+  display: grid;
+  flex: 1;
+  place-items: center;
+  background: #0e1428;
+  color: #a6b3d3;
+  font: 16px Inter-Regular;
+}
+
 /* A phone reserves no width for scroll bars and draws no ring round a field. */
 * {
   scrollbar-width: none;

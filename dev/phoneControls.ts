@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand';
 
 import type { Adapters } from '../src/interfaces/Adapters';
+import { createDemoEmail, seedDemoAccount } from './demo/demoAccount';
 import { phoneStore, type PhoneState } from './phoneStore';
 import { runSeeder, type Seeder } from './seed/seeder';
 import { signInWithMailedCode } from './seed/signIn';
@@ -9,6 +10,7 @@ import { signInWithMailedCode } from './seed/signIn';
 export interface PhoneControls {
   store: StoreApi<PhoneState>;
   relaunchApp(): void;
+  loadDemoAccount(): Promise<void>;
   signIn(email: string): Promise<void>;
   seed<Result>(
     seedAccount: (seeder: Seeder) => Promise<Result>,
@@ -40,6 +42,11 @@ export function createPhoneControls(
   return {
     store: phoneStore,
     relaunchApp: () => window.location.reload(),
+    loadDemoAccount: () =>
+      runWithoutApp(async () => {
+        await signInWithMailedCode(adapters, createDemoEmail());
+        await runSeeder(adapters, seedDemoAccount);
+      }),
     signIn: email => runWithoutApp(() => signInWithMailedCode(adapters, email)),
     seed: seedAccount => runWithoutApp(() => runSeeder(adapters, seedAccount)),
   };

@@ -10,7 +10,7 @@ test('the demo account leads to a before-and-after PDF', async ({
   const app = page.frameLocator('iframe');
 
   await page.getByRole('button', { name: 'Load the demo account' }).click();
-  await expect(page.getByText('Loaded.')).toBeVisible({ timeout: 300_000 });
+  await expect(app.getByText('4 handovers')).toBeVisible({ timeout: 180_000 });
   await app.getByRole('tab', { name: 'History' }).click();
   await app.getByRole('button', { name: /Check-out · Camille Martin/ }).click();
   await app.getByRole('button', { name: 'PDF', exact: true }).click();

@@ -1,29 +1,27 @@
 import moment from 'moment';
 
-import type { PhoneControls } from '../phoneControls';
 import type { Seeder } from '../seed/seeder';
 import { seedDemoBranding } from './demoBranding';
 
-/** Signs in to a new account each time, so that its handovers are always today's. */
-export async function loadDemoAccount(controls: PhoneControls): Promise<void> {
-  await controls.signIn(
-    `demo.${crypto.randomUUID().slice(0, 6)}@alpine-vans.example`,
-  );
-  await controls.seed(async seeder => {
-    const today = moment((await seeder.services.agenda.getAgenda()).date);
-    const getTime: GetTime = (dayOffset, time) =>
-      today
-        .clone()
-        .add(dayOffset, 'days')
-        .add(moment.duration(time))
-        .toISOString();
+/** A new account for each load, so that its handovers are always today's. */
+export function createDemoEmail(): string {
+  return `demo.${crypto.randomUUID().slice(0, 6)}@alpine-vans.example`;
+}
 
-    seeder.setTime(getTime(-10, '08:00'));
-    await seedDemoBranding(seeder);
-    await seedClosedRental(seeder, getTime);
-    await seedRentalDueBack(seeder, getTime);
-    await seedPickUps(seeder, getTime);
-  });
+export async function seedDemoAccount(seeder: Seeder): Promise<void> {
+  const today = moment((await seeder.services.agenda.getAgenda()).date);
+  const getTime: GetTime = (dayOffset, time) =>
+    today
+      .clone()
+      .add(dayOffset, 'days')
+      .add(moment.duration(time))
+      .toISOString();
+
+  seeder.setTime(getTime(-10, '08:00'));
+  await seedDemoBranding(seeder);
+  await seedClosedRental(seeder, getTime);
+  await seedRentalDueBack(seeder, getTime);
+  await seedPickUps(seeder, getTime);
 }
 
 /** Returns the timestamp of the local `time`, `dayOffset` days from today. */

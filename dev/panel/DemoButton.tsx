@@ -1,13 +1,12 @@
 import { startTransition, useActionState } from 'react';
 
-import { loadDemoAccount } from '../demo/demoAccount';
 import type { PhoneControls } from '../phoneControls';
 import { RowContent } from './RowContent';
 
 export function DemoButton({ controls }: { controls: PhoneControls }) {
   const [detail, loadDemo, isLoading] = useActionState(
     () =>
-      loadDemoAccount(controls).then(
+      controls.loadDemoAccount().then(
         () => 'Loaded. History has a check-out with new damage',
         (error: Error) => `Not loaded: ${error.message}`,
       ),

@@ -18,8 +18,20 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-export function refreshRecordQueries(queryClient: QueryClient): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: [RECORD_QUERY_KEY] });
+export async function refreshRecordQueries(
+  queryClient: QueryClient,
+): Promise<void> {
+  const queryKey = [RECORD_QUERY_KEY];
+  // Invalidation joins a first load instead of restarting it, and that load may predate the commit.
+  const loadingQueries = queryClient.getQueryCache().findAll({
+    queryKey,
+    fetchStatus: 'fetching',
+    predicate: query => query.state.data === undefined,
+  });
+  await queryClient.invalidateQueries({ queryKey });
+  await queryClient.invalidateQueries({
+    predicate: query => loadingQueries.includes(query),
+  });
 }
 
 export function retryFailedMediaQueries(queryClient: QueryClient): void {

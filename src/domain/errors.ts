@@ -20,6 +20,7 @@ type RuleViolationCode =
   | 'renterEmailRequired'
   | 'renterHasRentals'
   | 'reportAlreadySigned'
+  | 'reportChanged'
   | 'reportIncomplete'
   | 'reportNotSigned'
   | 'signatureTooSmall'

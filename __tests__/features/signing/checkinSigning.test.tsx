@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
 import { TabNavigator } from '../../../src/navigation/TabNavigator';
+import { createTestPhone } from '../../../test/createTestPhone';
 import { encodeFakeSignature } from '../../../test/fakes/fakeSignaturePad';
 import {
   closeApp,
@@ -234,5 +235,32 @@ describe('renter’s step', () => {
     await pressControl('Redo my signature');
 
     expect(await findHeading('Owner’s signature')).toBeOnTheScreen();
+  });
+});
+
+describe('when another phone changes the terms during the renter’s step', () => {
+  beforeEach(async () => {
+    await signPad(phone, 'Sign and continue');
+    await act(async () => {
+      const otherPhone = await createTestPhone({ server: phone.server });
+      await otherPhone.services.branding.updateBranding({
+        termsText: 'No pets.',
+      });
+      await otherPhone.syncNow();
+    });
+    await signPad(phone, 'Agree and sign');
+  });
+
+  it('asks the renter to check the report again', () => {
+    expect(screen.getByText(/^The report has just changed/)).toBeOnTheScreen();
+  });
+
+  it('signs the new terms at the next attempt', async () => {
+    await pressControl('Agree and sign');
+
+    expect(await readStoredDocument(phone, reportId)).toMatchObject({
+      branding: { termsText: 'No pets.' },
+      renterSignature: { signerName: 'Camille Martin' },
+    });
   });
 });

@@ -78,6 +78,6 @@ export function createDraftEditor(context: ServiceContext) {
   return { getOwnDraft, saveDraftChanges, editDraft };
 }
 
-function isSameJson(first: object, second: object): boolean {
+export function isSameJson(first: object, second: object): boolean {
   return JSON.stringify(first) === JSON.stringify(second);
 }

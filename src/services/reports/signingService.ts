@@ -25,7 +25,7 @@ import type { CaptureService, SignatureInput } from '../media/captureService';
 import { createRecordWriter } from '../recordWriter';
 import type { ServiceContext } from '../serviceContext';
 import type { CoverService } from './coverService';
-import { createDraftEditor } from './draftEditor';
+import { createDraftEditor, isSameJson } from './draftEditor';
 import {
   deleteOwnerSignedFigures,
   writeOwnerSignedFigures,
@@ -33,6 +33,14 @@ import {
 import { readReportDocument } from './reportDocumentReader';
 
 const SIGNER_NAME_SETTING = 'signerName';
+
+/** These change during signing without altering what the second signer agrees to. */
+const UNREVIEWED_FIELDS = {
+  lat: null,
+  lng: null,
+  ownerSignature: null,
+  renterComment: null,
+};
 
 export type DeclarationInput = SignatureInput & Omit<Declaration, 'signature'>;
 
@@ -88,9 +96,11 @@ export function createSigningService(
     });
   }
 
+  /** Refuses if the report differs from `reviewedDocument`, as after a pull changed its rates or terms. */
   async function signAsRenter(
     reportId: string,
     imageBase64: string | null,
+    reviewedDocument?: ReportDocument,
   ): Promise<void> {
     const { document } = await database.runQuery(executor =>
       readCompleteDraft(executor, reportId),
@@ -99,7 +109,7 @@ export function createSigningService(
       { signerName: document.renter.fullName, imageBase64 },
       reportId,
     );
-    await lockReport(reportId, {
+    await lockReport(reportId, reviewedDocument, {
       renterSignature: signature,
       declaration: null,
       signedAt: signature.signedAt,
@@ -110,6 +120,7 @@ export function createSigningService(
   async function signDeclaration(
     reportId: string,
     input: DeclarationInput,
+    reviewedDocument?: ReportDocument,
   ): Promise<void> {
     const { draft } = await database.runQuery(executor =>
       readCompleteDraft(executor, reportId),
@@ -120,7 +131,7 @@ export function createSigningService(
       `report ${reportId} is a ${draft.type}`,
     );
     const signature = await capture.storeSignature(input, reportId);
-    await lockReport(reportId, {
+    await lockReport(reportId, reviewedDocument, {
       renterSignature: null,
       declaration: {
         reason: input.reason,
@@ -133,6 +144,7 @@ export function createSigningService(
 
   async function lockReport(
     reportId: string,
+    reviewedDocument: ReportDocument | undefined,
     secondSignature: SecondSignature,
   ): Promise<void> {
     await covers.ensureCover(reportId);
@@ -145,6 +157,15 @@ export function createSigningService(
         document.ownerSignature !== null,
         'ownerSignatureRequired',
         `report ${reportId} has no ownerSignature`,
+      );
+      assertRule(
+        !reviewedDocument ||
+          isSameJson(
+            { ...document, ...UNREVIEWED_FIELDS },
+            { ...reviewedDocument, ...UNREVIEWED_FIELDS },
+          ),
+        'reportChanged',
+        `report ${reportId} differs from reviewedDocument`,
       );
       const signedContent = signedContentSchema.parse(
         sanitiseStrings({

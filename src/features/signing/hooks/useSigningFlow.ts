@@ -7,6 +7,7 @@ import type { SignatureInput } from '../../../services/media/captureService';
 import type { DeclarationInput } from '../../../services/reports/signingService';
 import { useServices } from '../../../shared/contexts';
 import { useStackNavigation } from '../../../shared/hooks/useStackNavigation';
+import { useReviewedDocument } from './useReviewedDocument';
 
 type SigningStep =
   | { signer: 'owner' | 'renter' }
@@ -14,7 +15,8 @@ type SigningStep =
 
 type SheetName = 'handBack' | 'declaration';
 
-export function useSigningFlow({ reportId, ownerSignature }: ReportDocument) {
+export function useSigningFlow(document: ReportDocument) {
+  const { reportId, ownerSignature } = document;
   const { signing } = useServices();
   const navigation = useStackNavigation();
   const [step, setStep] = useState<SigningStep>({
@@ -22,6 +24,7 @@ export function useSigningFlow({ reportId, ownerSignature }: ReportDocument) {
   });
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const isLeavingAllowed = useRef(false);
+  const { reviewedDocument, restartReview } = useReviewedDocument(document);
 
   // The screens underneath list other renters, so Back stops here once the phone has changed hands.
   usePreventRemove(step.signer !== 'owner', ({ data }) => {
@@ -45,6 +48,11 @@ export function useSigningFlow({ reportId, ownerSignature }: ReportDocument) {
     });
   }
 
+  /** After a refusal, the signer can accept the report that is now on screen. */
+  function finishSigning(lock: Promise<void>): Promise<void> {
+    return lock.then(showPdf).finally(restartReview);
+  }
+
   return {
     step,
     openSheet,
@@ -61,11 +69,14 @@ export function useSigningFlow({ reportId, ownerSignature }: ReportDocument) {
     },
     async signAsOwner(input: SignatureInput) {
       await signing.signAsOwner(reportId, input);
+      restartReview();
       setStep({ signer: 'renter' });
     },
     signAsRenter: (imageBase64: string | null) =>
-      signing.signAsRenter(reportId, imageBase64).then(showPdf),
+      finishSigning(
+        signing.signAsRenter(reportId, imageBase64, reviewedDocument),
+      ),
     signAsWitness: (input: DeclarationInput) =>
-      signing.signDeclaration(reportId, input).then(showPdf),
+      finishSigning(signing.signDeclaration(reportId, input, reviewedDocument)),
   };
 }

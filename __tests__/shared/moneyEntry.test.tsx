@@ -46,6 +46,25 @@ describe.each(LANGUAGES)('money entry in %s', language => {
     expect(getInput()).toHaveProp('value', formatEuros(12_345));
   });
 
+  it('counts digits typed before the input shows the formatted amount', () => {
+    renderComponent(<DepositField />, language);
+
+    fireEvent.changeText(getInput(), `${formatEuros(0)}1`);
+    fireEvent.changeText(getInput(), `${formatEuros(0)}11`);
+
+    expect(getInput()).toHaveProp('value', formatEuros(11));
+  });
+
+  it('counts backspaces typed before the input shows the formatted amount', () => {
+    renderComponent(<DepositField initialCents={12_345} />, language);
+
+    fireEvent.changeText(getInput(), formatEuros(12_345).slice(0, -1));
+    fireEvent.changeText(getInput(), formatEuros(12_345).slice(0, -2));
+    fireEvent.changeText(getInput(), formatEuros(12_345).slice(0, -3));
+
+    expect(getInput()).toHaveProp('value', formatEuros(12));
+  });
+
   it('appends a digit typed at the start', () => {
     expect(applyMoneyEdit(formatEuros(12), `3${formatEuros(12)}`)).toBe(123);
   });

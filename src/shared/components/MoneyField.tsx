@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MAX_AMOUNT_CENTS, MAX_NAME_LENGTH } from '../../domain/limits';
 import { applyMoneyEdit } from '../../domain/moneyEntry';
 import { formatMoney } from '../../i18n/numberFormat';
+import { useEditRebase } from '../forms/useEditRebase';
 import { useLanguage } from '../hooks/useLanguage';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -29,9 +30,10 @@ export function MoneyField({
   const language = useLanguage();
   const [isEditRefused, setIsEditRefused] = useState(false);
   const formattedAmount = formatMoney(cents, currency, language);
+  const rebaseEdit = useEditRebase(formattedAmount);
 
   function handleChangeText(editedText: string) {
-    const editedCents = applyMoneyEdit(formattedAmount, editedText);
+    const editedCents = applyMoneyEdit(formattedAmount, rebaseEdit(editedText));
     setIsEditRefused(editedCents > maxCents);
     if (editedCents <= maxCents) {
       onChangeCents(editedCents);
@@ -41,6 +43,7 @@ export function MoneyField({
   return (
     <TextField
       inputMode="numeric"
+      enterKeyHint="done"
       autoComplete="off"
       autoCorrect={false}
       maxLength={MAX_NAME_LENGTH}

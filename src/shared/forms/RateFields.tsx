@@ -27,14 +27,12 @@ export function RateFields({ currency }: { currency: string }) {
         {...priceProps}
         name="rates.extraKmPriceCents"
         label={t('rentals.rates.extraKmPrice')}
-        enterKeyHint="done"
       />
       <FormMoneyField
         {...priceProps}
         name="rates.fuelLitrePriceCents"
         label={t('rentals.rates.fuelLitrePrice')}
         hint={t('rentals.rates.zeroPriceHint')}
-        enterKeyHint="done"
       />
     </>
   );

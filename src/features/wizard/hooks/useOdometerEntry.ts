@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { odometerField } from '../../../domain/forms/formFields';
 import { applyOdometerEdit } from '../../../domain/odometerEntry';
 import { formatKilometres, formatNumber } from '../../../i18n/numberFormat';
+import { useEditRebase } from '../../../shared/forms/useEditRebase';
 import { useLanguage } from '../../../shared/hooks/useLanguage';
 import { useDraft } from './useDraft';
 import { useDraftField } from './useDraftField';
@@ -29,9 +30,10 @@ export function useOdometerEntry(): OdometerEntry {
   const isBelowCheckin = odometerKm !== null && odometerKm < minKm;
   const text =
     odometerKm === null ? typedText : formatNumber(odometerKm, language);
+  const rebaseEdit = useEditRebase(text);
 
   function changeText(editedText: string): void {
-    const nextText = applyOdometerEdit(text, editedText);
+    const nextText = applyOdometerEdit(text, rebaseEdit(editedText));
     setTypedText(nextText);
     setOdometerKm(odometerField.safeParse(nextText).data ?? null);
     setIsComplete(false);

@@ -72,6 +72,7 @@ export function OdometerCard({ odometer }: { odometer: OdometerEntry }) {
         variant="reading"
         suffix="km"
         inputMode="numeric"
+        enterKeyHint="done"
         autoComplete="off"
         autoFocus={odometer.validKm === null}
         maxLength={MAX_IDENTIFIER_LENGTH}

@@ -33,6 +33,27 @@ describe('odometer', () => {
     );
   });
 
+  it('counts digits typed before the input shows the formatted reading', async () => {
+    const { phone, reportId } = await createCheckinDraft();
+    await openWizard(phone, reportId);
+    await typeText('Odometer', '1450');
+
+    await typeText('Odometer', '1,4500');
+    await typeText('Odometer', '1,45001');
+
+    expect(screen.getByLabelText('Odometer')).toHaveDisplayValue('145,001');
+  });
+
+  it('says "Not saved" when storing the reading fails', async () => {
+    const { phone, reportId } = await createCheckinDraft();
+    await openWizard(phone, reportId);
+    await phone.adapters.databaseDriver.dropConnections();
+
+    await typeText('Odometer', '45000');
+
+    expect(screen.getByText('Not saved')).toBeOnTheScreen();
+  });
+
   it('asks for a reading before the walk-around', async () => {
     const { phone, reportId } = await createCheckinDraft();
     await openWizard(phone, reportId);

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useErrorToast } from '../hooks/useErrorToast';
+import { useSaveTracker } from './useSaveTracker';
 
 /**
  * State that shows each edit at once and passes it to `saveValue`. Queries
@@ -11,7 +11,7 @@ export function useAutosavedValue<Value extends string | number | null>(
   storedValue: Value,
   saveValue: (value: Value) => Promise<unknown>,
 ): [Value, (value: Value) => void] {
-  const showError = useErrorToast();
+  const trackSave = useSaveTracker();
   const [pendingEdits, setPendingEdits] = useState<Value[]>([]);
   const [previousStoredValue, setPreviousStoredValue] = useState(storedValue);
   const [runningSaveCount, setRunningSaveCount] = useState(0);
@@ -28,9 +28,9 @@ export function useAutosavedValue<Value extends string | number | null>(
   function setValue(value: Value): void {
     setPendingEdits(edits => [...edits, value]);
     setRunningSaveCount(count => count + 1);
-    saveValue(value)
-      .catch(showError)
-      .finally(() => setRunningSaveCount(count => count - 1));
+    trackSave(saveValue(value)).finally(() =>
+      setRunningSaveCount(count => count - 1),
+    );
   }
 
   const [latestValue = storedValue] = pendingEdits.slice(-1);

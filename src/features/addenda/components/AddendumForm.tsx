@@ -13,9 +13,9 @@ import { CardList } from '../../../shared/components/CardList';
 import { DestructiveRow } from '../../../shared/components/DestructiveRow';
 import { FormTextField } from '../../../shared/components/FormTextField';
 import { Notice } from '../../../shared/components/Notice';
-import { Pill } from '../../../shared/components/Pill';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { SaveStatusPill } from '../../../shared/forms/SaveStatusPill';
 import { useLanguage } from '../../../shared/hooks/useLanguage';
 import { useStackNavigation } from '../../../shared/hooks/useStackNavigation';
 import { useAddendumForm } from '../hooks/useAddendumForm';
@@ -46,9 +46,7 @@ export function AddendumForm({ report, draft }: AddendumFormProps) {
           title={t('domain.addendum')}
           subtitle={joinParts([t(`domain.reportType.${type}`), vehicle.name])}
           onClose={navigation.goBack}
-          trailing={
-            hasContent && <Pill icon="check" label={t('addenda.saved')} />
-          }
+          trailing={hasContent && <SaveStatusPill />}
         />
       }
       footer={

@@ -9,8 +9,8 @@ import { DomainError } from '../../../domain/errors';
 import { addendumFormSchema } from '../../../domain/forms/addendumForm';
 import { optionalKilometresField } from '../../../domain/forms/formFields';
 import { useServices } from '../../../shared/contexts';
+import { useSaveTracker } from '../../../shared/forms/useSaveTracker';
 import { useAction } from '../../../shared/hooks/useAction';
-import { useErrorToast } from '../../../shared/hooks/useErrorToast';
 import { useStackNavigation } from '../../../shared/hooks/useStackNavigation';
 import { useToast } from '../../../shared/hooks/useToast';
 
@@ -22,7 +22,7 @@ export function useAddendumForm(reportId: string, draft: AddendumDraft) {
   const { addenda } = useServices();
   const navigation = useStackNavigation();
   const showToast = useToast();
-  const showError = useErrorToast();
+  const trackSave = useSaveTracker();
   const { control, handleSubmit, setError, subscribe } = useForm({
     resolver: zodResolver(addendumFormSchema),
     defaultValues: {
@@ -42,16 +42,16 @@ export function useAddendumForm(reportId: string, draft: AddendumDraft) {
             const reading = optionalKilometresField.safeParse(
               values.correctedOdometerKm,
             );
-            addenda
-              .updateDraft(reportId, {
+            trackSave(
+              addenda.updateDraft(reportId, {
                 ...values,
                 correctedOdometerKm: reading.data ?? null,
-              })
-              .catch(showError);
+              }),
+            );
           }
         },
       }),
-    [addenda, reportId, showError, subscribe],
+    [addenda, reportId, subscribe, trackSave],
   );
 
   const { runAction: openSigning } = useAction(

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { QueryScreen } from '../../../shared/components/QueryScreen';
+import { AutosaveProvider } from '../../../shared/forms/AutosaveProvider';
 import { useReportDetails } from '../../../shared/hooks/useReportDetails';
 import { useAddendumDraft } from '../../../shared/report/useAddendumDraft';
 import type { ScreenProps } from '../../../shared/types/navigation';
@@ -16,7 +17,11 @@ export function AddendumFormScreen({ route }: ScreenProps<'AddendumForm'>) {
     <QueryScreen query={reportQuery} title={title}>
       {({ document }) => (
         <QueryScreen query={draftQuery} title={title}>
-          {draft => <AddendumForm report={document} draft={draft} />}
+          {draft => (
+            <AutosaveProvider>
+              <AddendumForm report={document} draft={draft} />
+            </AutosaveProvider>
+          )}
         </QueryScreen>
       )}
     </QueryScreen>

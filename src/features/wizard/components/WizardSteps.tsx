@@ -2,6 +2,7 @@ import { useEffect, useMemo, useState, type ReactNode } from 'react';
 
 import type { WizardStep } from '../../../domain/wizardSteps';
 import { useWizardStore } from '../../../shared/contexts';
+import { AutosaveProvider } from '../../../shared/forms/AutosaveProvider';
 import { useStackNavigation } from '../../../shared/hooks/useStackNavigation';
 import { WizardContext } from '../hooks/useWizard';
 import { ReadingsStep } from './readings/ReadingsStep';
@@ -26,7 +27,6 @@ export function WizardSteps({
   const [step, openStep] = useState(initialStep);
   const [opensSigning] = useState(startsInSigning);
   const wizard = useMemo(
-    // `pop` bypasses `useBackAction`, which intercepts `goBack`.
     () => ({ reportId, step, openStep, closeWizard: () => navigation.pop() }),
     [reportId, step, navigation],
   );
@@ -38,7 +38,11 @@ export function WizardSteps({
     }
   }, [opensSigning, navigation, reportId]);
 
-  return <WizardContext value={wizard}>{renderStep(step)}</WizardContext>;
+  return (
+    <WizardContext value={wizard}>
+      <AutosaveProvider>{renderStep(step)}</AutosaveProvider>
+    </WizardContext>
+  );
 }
 
 function renderStep(step: WizardStep): ReactNode {

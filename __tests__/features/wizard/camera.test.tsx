@@ -35,6 +35,18 @@ function suspendPhotoStorage({ adapters: { fileStore } }: TestPhone) {
   return resumeStorage;
 }
 
+/** Suspends the camera before it returns its file. The result resumes it. */
+function suspendCapture(phone: TestPhone) {
+  const handle = getViewfinderProps(phone).ref.current;
+  const { capturePhoto } = handle;
+  let resumeCapture = () => {};
+  handle.capturePhoto = () =>
+    new Promise(resolve => {
+      resumeCapture = () => resolve(capturePhoto());
+    });
+  return () => resumeCapture();
+}
+
 function getViewfinderProps({ adapters }: TestPhone) {
   return screen.UNSAFE_getByType(adapters.camera.CameraView).props;
 }
@@ -178,6 +190,65 @@ describe('walk-around', () => {
     await performAction(() => phone.adapters.device.setForeground(false));
 
     expect(phone.adapters.camera.isActive).toBe(false);
+  });
+});
+
+describe('leaving while a photo is pending', () => {
+  it('keeps the camera running under the details until its capture ends', async () => {
+    const { phone, reportId } = await createCheckinDraft();
+    await openWalkAround(phone, reportId);
+    const resumeCapture = suspendCapture(phone);
+    await pressControl('Take photo');
+    await pressControl('Damage');
+    expect(phone.adapters.camera.isActive).toBe(true);
+
+    await performAction(resumeCapture);
+
+    expect(phone.adapters.camera.isActive).toBe(false);
+  });
+
+  it('closes the wizard only after the capture', async () => {
+    const { phone, reportId } = await createCheckinDraft();
+    await openWalkAround(phone, reportId);
+    const resumeCapture = suspendCapture(phone);
+    await pressControl('Take photo');
+    await pressControl('Close');
+    expect(phone.adapters.camera.isActive).toBe(true);
+
+    await performAction(resumeCapture);
+
+    expect(screen.queryByRole('heading', { name: 'Front' })).toBeNull();
+  });
+
+  it('closes the dashboard camera only after the capture', async () => {
+    const { phone, reportId } = await createCheckinDraft();
+    await openWizard(phone, reportId);
+    await pressControl(/dashboard/);
+    const resumeCapture = suspendCapture(phone);
+    await pressControl('Take photo');
+    await pressControl('Done');
+    expect(phone.adapters.camera.isActive).toBe(true);
+
+    await performAction(resumeCapture);
+
+    expect(await findHeading('Readings')).toBeOnTheScreen();
+  });
+
+  it('jumps to Review only after a gallery import', async () => {
+    const { phone, reportId } = await createCheckinDraft();
+    phone.adapters.gallery.queuedImages = [
+      encodeFakeImage(),
+      encodeFakeImage(),
+    ];
+    await openWalkAround(phone, reportId);
+    const resumeStorage = suspendPhotoStorage(phone);
+    await pressControl('Import from gallery');
+    await goToStep('Review');
+    expect(screen.getByText('2 photos')).toBeOnTheScreen();
+
+    await performAction(resumeStorage);
+
+    expect(await findHeading('Review')).toBeOnTheScreen();
   });
 });
 

@@ -15,8 +15,14 @@ export interface CameraSession {
   viewfinderProps: ViewfinderProps;
 }
 
-/** Runs the camera while its screen is focused, the app is in the foreground and `isPaused` is false. */
-export function useCameraSession(isPaused = false): CameraSession {
+/**
+ * Runs the camera while its screen is focused, the app is in the foreground and `isPaused` is false.
+ * Stopping aborts a capture, so `isCapturing` delays a pause or a loss of focus.
+ */
+export function useCameraSession(
+  isPaused: boolean,
+  isCapturing = false,
+): CameraSession {
   const { device } = useAdapters();
   const permission = useCameraPermission();
   const isFocused = useIsScreenFocused();
@@ -25,7 +31,7 @@ export function useCameraSession(isPaused = false): CameraSession {
   const [hasFailed, setHasFailed] = useState(false);
   const [hasTorch, setHasTorch] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const isActive = isFocused && isForeground && !isPaused;
+  const isActive = isForeground && (isCapturing || (isFocused && !isPaused));
 
   useEffect(() => device.subscribeToForeground(setIsForeground), [device]);
 

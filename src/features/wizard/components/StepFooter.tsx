@@ -6,7 +6,7 @@ import { useBackAction } from '../hooks/useBackAction';
 
 interface StepFooterProps {
   onBack: () => void;
-  action: ButtonAction;
+  action: ButtonAction & { busy?: boolean };
 }
 
 export function StepFooter({ onBack, action }: StepFooterProps) {

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useStackNavigation } from '../../../shared/hooks/useStackNavigation';
 
-/** Makes Android Back call `onBack`, if given, instead of closing the wizard. */
+/** Makes Android Back call `onBack`, if given, instead of closing the screen. `pop` bypasses it. */
 export function useBackAction(onBack: (() => void) | undefined): void {
   const navigation = useStackNavigation();
   const isEnabled = onBack !== undefined;

@@ -29,9 +29,15 @@ export function usePhotoCapture(queue: PhotoQueue, subject: PhotoSubject) {
     addInOrder(await gallery.pickImages(maxCount));
   });
 
-  async function addInOrder(paths: string[]): Promise<void> {
+  /** Every photo is pending at once, but only one is in memory at a time. */
+  function addInOrder(paths: string[]): void {
+    let previousCompletion = Promise.resolve();
     for (const path of paths) {
-      await queue.addPhoto(subject, { path, captureSource: 'gallery' });
+      const file: CapturedFile = { path, captureSource: 'gallery' };
+      previousCompletion = queue.addPhoto(
+        subject,
+        previousCompletion.then(() => file),
+      );
     }
   }
 

@@ -9,6 +9,7 @@ import type {
 } from '../../../services/media/captureService';
 import type { PhotoOwner } from '../../../services/reports/photoService';
 import { useServices } from '../../../shared/contexts';
+import { useAction } from '../../../shared/hooks/useAction';
 import { useLanguage } from '../../../shared/hooks/useLanguage';
 import { useToast } from '../../../shared/hooks/useToast';
 import { refreshRecordQueries } from '../../../shared/queryClient';
@@ -32,6 +33,9 @@ export interface PhotoQueue {
     subject: PhotoSubject,
     file: CapturedFile | Promise<CapturedFile>,
   ): Promise<void>;
+  /** Calls `onDrained` once every pending photo is stored. Unmounting the camera earlier would abort a capture. */
+  drainQueue(onDrained: () => void): Promise<void>;
+  isDraining: boolean;
 }
 
 /** Stores photos in the background. Each is bound to its subject before the camera returns its file. */
@@ -57,9 +61,16 @@ export function usePhotoQueue(owner: PhotoOwner): PhotoQueue {
     }
   }
 
+  const drain = useAction(async (onDrained: () => void) => {
+    await Promise.all(pendingPhotos.map(photo => photo.completion));
+    onDrained();
+  });
+
   return {
     owner,
     pendingPhotos,
+    drainQueue: drain.runAction,
+    isDraining: drain.isRunning,
     async addPhoto(subject, file) {
       const completion = storePhoto(subject, file);
       const photo = { target: subject.target, completion };

@@ -17,13 +17,26 @@ const DOUBLE_TAP_INTERVAL_MS = 500;
 export function useWalkAround(step: ZoneStep) {
   const { clock } = useAdapters();
   const { inspection } = useServices();
-  const { reportId, openStep } = useWizard();
+  const wizard = useWizard();
+  const { reportId } = wizard;
   const queue = usePhotoQueue({ kind: 'draft', reportId });
   const zone = useZone(step.zoneEntryId);
   const zones = useZones();
   const nextStep = getNextStep(step, zones);
   const nextZone = zones.find(({ id }) => id === nextStep.zoneEntryId);
   const lastAdvance = useRef<{ step: WizardStep; timeMs: number } | null>(null);
+
+  function openStep(targetStep: WizardStep): void {
+    if (targetStep.zoneEntryId) {
+      wizard.openStep(targetStep);
+    } else {
+      queue.drainQueue(() => wizard.openStep(targetStep));
+    }
+  }
+
+  function closeWizard(): void {
+    queue.drainQueue(wizard.closeWizard);
+  }
 
   /** The second tap of a double tap lands on the next zone's button. */
   function isDoubleTap(): boolean {
@@ -39,10 +52,6 @@ export function useWalkAround(step: ZoneStep) {
       return;
     }
     await inspection.confirmZone(reportId, zone.id);
-    if (!nextZone) {
-      // Review would report a pending photo as missing.
-      await Promise.all(queue.pendingPhotos.map(photo => photo.completion));
-    }
     lastAdvance.current = { step: nextStep, timeMs: clock.getTimeMs() };
     openStep(nextStep);
   });
@@ -52,5 +61,12 @@ export function useWalkAround(step: ZoneStep) {
     return queue.addPhoto(subject, file);
   };
 
-  return { zone, nextZone, queue: { ...queue, addPhoto }, confirmZone };
+  return {
+    /** Its exits from the walk-around wait for `queue`. */
+    wizard: { ...wizard, openStep, closeWizard },
+    zone,
+    nextZone,
+    queue: { ...queue, addPhoto },
+    confirmZone,
+  };
 }

@@ -6,6 +6,7 @@ import { useLiveQuery } from '../../../shared/hooks/useLiveQuery';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { PhotoCamera } from '../components/camera/PhotoCamera';
 import { PhotoSummary } from '../components/camera/PhotoSummary';
+import { useBackAction } from '../hooks/useBackAction';
 import { usePhotoQueue } from '../hooks/usePhotoQueue';
 
 export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>) {
@@ -22,6 +23,8 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>) {
       equipmentEntryId === (target.equipmentEntryId ?? null),
   );
   const latestPhoto = photos.at(-1);
+  const closeScreen = () => queue.drainQueue(() => navigation.pop());
+  useBackAction(closeScreen);
 
   return (
     <PhotoCamera
@@ -31,10 +34,10 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>) {
         <ScreenHeader
           title={title}
           subtitle={photoSet?.plate}
-          onClose={navigation.goBack}
+          onClose={closeScreen}
         />
       }
-      action={{ label: t('common.done'), onPress: navigation.goBack }}
+      action={{ label: t('common.done'), onPress: closeScreen }}
     >
       <PhotoSummary
         latestPhoto={latestPhoto}

@@ -28,6 +28,8 @@ export interface CameraAction extends ButtonAction {
 interface CameraControlsProps {
   owner: PhotoOwner;
   isCameraReady: boolean;
+  /** The screen closes once its pending photos are stored. */
+  isLeaving: boolean;
   onCapture: () => void;
   onImport: () => void;
   action: CameraAction;
@@ -37,6 +39,7 @@ interface CameraControlsProps {
 export function CameraControls({
   owner,
   isCameraReady,
+  isLeaving,
   onCapture,
   onImport,
   action,
@@ -47,7 +50,8 @@ export function CameraControls({
   const { fontScale } = useWindowDimensions();
   const blockerMessage = useCaptureBlocker(owner);
   const isBlocked = blockerMessage !== null;
-  const minWidth =
+  // An equal basis centres the shutter. Yoga would add the free space to unequal `minWidth`s.
+  const flexBasis =
     MIN_ACTION_WIDTH * Math.min(fontScale, MAX_ACTION_FONT_SCALE);
 
   return (
@@ -55,24 +59,24 @@ export function CameraControls({
       {isBlocked && <Banner tone="danger" message={blockerMessage} />}
       {children}
       <View style={styles.row}>
-        <View style={styles.side}>
+        <View style={[styles.importSide, { flexBasis }]}>
           <IconButton
             icon="image-multiple-outline"
             accessibilityLabel={t('wizard.camera.import')}
-            disabled={isBlocked}
+            disabled={isBlocked || isLeaving}
             onPress={onImport}
           />
         </View>
         <Touchable
           aria-label={t('wizard.camera.takePhoto')}
-          disabled={isBlocked || !isCameraReady}
+          disabled={isBlocked || isLeaving || !isCameraReady}
           onPress={() => onCapture()}
           style={styles.shutter}
         >
           <View style={styles.shutterDisc} />
         </Touchable>
-        <View style={[styles.side, { minWidth }]}>
-          <Button {...action} style={styles.action} />
+        <View style={[styles.actionSide, { flexBasis }]}>
+          <Button {...action} busy={isLeaving} style={styles.action} />
         </View>
       </View>
     </View>
@@ -87,7 +91,8 @@ function createStyles({ color, radius, size, spacing }: Theme) {
       paddingVertical: spacing.md,
     },
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-    side: { flex: 1, minWidth: size.touchTarget },
+    importSide: { flexGrow: 1, flexShrink: 1, minWidth: size.touchTarget },
+    actionSide: { flexGrow: 1 },
     shutter: {
       width: SHUTTER_SIZE,
       height: SHUTTER_SIZE,

@@ -44,9 +44,9 @@ export function PhotoCamera({
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const { CameraView } = useAdapters().camera;
-  const session = useCameraSession(isPaused);
   const { cameraRef, isCapturing, capturePhoto, importPhotos } =
     usePhotoCapture(queue, subject);
+  const session = useCameraSession(isPaused, isCapturing);
   const isGranted = session.status === 'granted';
   const isUnavailable =
     session.status === 'denied' || session.status === 'failed';
@@ -90,6 +90,7 @@ export function PhotoCamera({
           <CameraControls
             owner={queue.owner}
             isCameraReady={session.isReady}
+            isLeaving={queue.isDraining}
             onCapture={capturePhoto}
             onImport={importPhotos}
             action={action}

@@ -34,7 +34,7 @@ export function ZoneCamera({
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const { inspection } = useServices();
-  const { reportId, step, openStep } = useWizard();
+  const { reportId, step, openStep, closeWizard } = useWizard();
   const [isOverlayOn, setIsOverlayOn] = useState(false);
   const { id: zoneEntryId, name, photos, reference, confirmation } = zone;
   const photoCount =
@@ -42,9 +42,10 @@ export function ZoneCamera({
     queue.pendingPhotos.filter(
       ({ target }) => target.zoneEntryId === zoneEntryId,
     ).length;
-  const returnToReview =
-    step.isFromReview && !isPaused ? () => openStep(REVIEW_STEP) : undefined;
-  useBackAction(returnToReview);
+  const returnToReview = step.isFromReview
+    ? () => openStep(REVIEW_STEP)
+    : undefined;
+  useBackAction(isPaused ? undefined : (returnToReview ?? closeWizard));
 
   function openDetails() {
     openStep({ ...step, name: 'details', zoneEntryId });

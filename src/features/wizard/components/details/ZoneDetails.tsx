@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { REVIEW_STEP } from '../../../../domain/wizardSteps';
 import { CardList } from '../../../../shared/components/CardList';
 import { Screen } from '../../../../shared/components/Screen';
 import { SectionHeader } from '../../../../shared/components/SectionHeader';
-import { useKeyboardAnchor } from '../../hooks/useKeyboardAnchor';
 import { useWizard } from '../../hooks/useWizard';
 import type { DraftZone } from '../../hooks/useZone';
 import { DraftPhotos } from '../DraftPhotos';
@@ -21,17 +19,19 @@ interface ZoneDetailsProps {
   zone: DraftZone;
   /** Undefined when Review follows. */
   nextZoneName: string | undefined;
+  isLeaving: boolean;
   onConfirm: () => void;
 }
 
 export function ZoneDetails({
   zone,
   nextZoneName,
+  isLeaving,
   onConfirm,
 }: ZoneDetailsProps) {
   const { t } = useTranslation();
   const { step, openStep } = useWizard();
-  const { scrollRef, onAnchorLayout } = useKeyboardAnchor();
+
   // While the zone has no condition, the label names the one that the button records.
   const nextLabel = zone.outcome
     ? t('wizard.details.next', {
@@ -45,7 +45,6 @@ export function ZoneDetails({
 
   return (
     <Screen
-      scrollRef={scrollRef}
       header={
         <ZoneHeader zone={zone}>
           <StepProgress />
@@ -54,7 +53,7 @@ export function ZoneDetails({
       footer={
         <StepFooter
           onBack={step.isFromReview ? () => openStep(REVIEW_STEP) : openCamera}
-          action={{ label: nextLabel, onPress: onConfirm }}
+          action={{ label: nextLabel, busy: isLeaving, onPress: onConfirm }}
         />
       }
     >
@@ -65,14 +64,12 @@ export function ZoneDetails({
         onAddPhoto={openCamera}
       />
       <OutcomeControl zone={zone} />
-      <View onLayout={onAnchorLayout}>
-        <CardList>
-          <ZoneNote zoneEntryId={zone.id} />
-          {zone.reference && (
-            <ReferenceRow zone={zone} reference={zone.reference} />
-          )}
-        </CardList>
-      </View>
+      <CardList>
+        <ZoneNote zoneEntryId={zone.id} />
+        {zone.reference && (
+          <ReferenceRow zone={zone} reference={zone.reference} />
+        )}
+      </CardList>
       {zone.items.length > 0 && (
         <>
           <SectionHeader title={t('domain.equipment')} />

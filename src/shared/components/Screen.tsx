@@ -1,10 +1,10 @@
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode, RefObject } from 'react';
 import {
   KeyboardAvoidingView,
-  ScrollView,
   StatusBar,
   StyleSheet,
   View,
+  type ScrollView,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,6 +13,7 @@ import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
 import { useScrollProps } from '../hooks/useScrollProps';
 import type { Theme } from '../theme/theme';
 import { useTheme, useThemedStyles } from '../theme/ThemeProvider';
+import { FieldScrollView } from './FieldScrollView';
 import { ToastHost } from './ToastHost';
 
 interface ScreenProps {
@@ -25,7 +26,7 @@ interface ScreenProps {
   /** The bar with the primary action. It stays above the keyboard. */
   footer?: ReactNode;
   floatingButton?: ReactNode;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   children: ReactNode;
 }
 
@@ -67,9 +68,9 @@ export function Screen({
         {layout === 'fixed' ? (
           children
         ) : (
-          <ScrollView ref={scrollRef} {...scrollProps}>
+          <FieldScrollView ref={scrollRef} {...scrollProps}>
             {children}
-          </ScrollView>
+          </FieldScrollView>
         )}
         <View style={styles.overlay}>
           {isFocused && <ToastHost />}

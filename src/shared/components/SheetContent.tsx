@@ -1,16 +1,12 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ScrollView,
-  StyleSheet,
-  View,
-  type GestureResponderHandlers,
-} from 'react-native';
+import { StyleSheet, View, type GestureResponderHandlers } from 'react-native';
 
 import { useScrollProps } from '../hooks/useScrollProps';
 import { getTint, type Theme } from '../theme/theme';
 import { useTheme, useThemedStyles } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
+import { FieldScrollView } from './FieldScrollView';
 import { FittedText } from './FittedText';
 import { HeaderLayout } from './HeaderLayout';
 import { IconButton } from './IconButton';
@@ -77,9 +73,9 @@ function SheetLayout({
       {layout === 'fixed' ? (
         children
       ) : (
-        <ScrollView {...scrollProps} alwaysBounceVertical={false}>
+        <FieldScrollView {...scrollProps} alwaysBounceVertical={false}>
           {children}
-        </ScrollView>
+        </FieldScrollView>
       )}
       {!!footer && <View style={styles.footer}>{footer}</View>}
     </>

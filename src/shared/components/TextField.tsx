@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
+import { useRevealedField } from '../hooks/useRevealedField';
 import type { Theme } from '../theme/theme';
 import { useTheme, useThemedStyles } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
@@ -44,6 +45,7 @@ export function TextField({
     MAX_MULTILINE_HEIGHT,
     Math.max(MIN_MULTILINE_HEIGHT, contentHeight),
   );
+  const boxRef = useRevealedField(isFocused, minHeight);
 
   return (
     <FieldLayout
@@ -53,7 +55,10 @@ export function TextField({
       error={error}
       accessory={accessory}
     >
-      <View style={getFieldBoxStyle(theme, error ? 'danger' : focusHighlight)}>
+      <View
+        ref={boxRef}
+        style={getFieldBoxStyle(theme, error ? 'danger' : focusHighlight)}
+      >
         <AppTextInput
           aria-label={label}
           accessibilityHint={error ?? hint}

@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
@@ -16,7 +16,7 @@ interface FormScreenProps {
   subtitle?: string;
   submitLabel: string;
   submission: FormSubmission;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   children: ReactNode;
 }
 

@@ -4,6 +4,7 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 /**
  * Intercepts leaving the screen while `isDirty`. Render `<DiscardSheet
@@ -20,6 +21,7 @@ export function useDiscardGuard(isDirty: boolean) {
     if (isLeavingAllowed.current) {
       navigation.dispatch(data.action);
     } else {
+      Keyboard.dismiss();
       setBlockedAction(data.action);
     }
   });

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import type { SheetVisibility } from './useSheetResult';
 
@@ -10,8 +11,14 @@ interface SheetState {
 /** The visibility of a sheet that one control opens. */
 export function useSheet(): SheetState {
   const [visible, setVisible] = useState(false);
+  function openSheet(): void {
+    // A sheet avoids only a keyboard that opens after it.
+    Keyboard.dismiss();
+    setVisible(true);
+  }
+
   return {
-    openSheet: () => setVisible(true),
+    openSheet,
     sheetProps: { visible, onClose: () => setVisible(false) },
   };
 }

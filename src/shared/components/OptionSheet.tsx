@@ -1,11 +1,8 @@
 import { FlatList } from 'react-native';
 
-import { normaliseSearchText } from '../../domain/text';
 import { useScrollProps } from '../hooks/useScrollProps';
 import type { SheetVisibility } from '../hooks/useSheetResult';
-import type { ButtonAction } from './Button';
 import { Divider } from './Divider';
-import { NoOptions } from './NoOptions';
 import { OptionRow, type OptionContent } from './OptionRow';
 import { OptionSheetLayout } from './OptionSheetLayout';
 
@@ -18,10 +15,6 @@ interface OptionSheetProps<Value> extends SheetVisibility {
   options: readonly SheetOption<Value>[];
   value?: Value | null;
   onSelect: (value: Value) => void;
-  /** Adds a search over each option's `label` and `description`. */
-  searchPlaceholder?: string;
-  /** A button under the list. */
-  action?: ButtonAction;
 }
 
 export function OptionSheet<Value extends string | number | null>({
@@ -33,11 +26,11 @@ export function OptionSheet<Value extends string | number | null>({
 
   return (
     <OptionSheetLayout {...layoutProps}>
-      {(searchTerm, selectValue) => (
+      {(_searchTerm, selectValue) => (
         <FlatList
           {...scrollProps}
           role="radiogroup"
-          data={filterOptions(options, searchTerm)}
+          data={options}
           keyExtractor={option => String(option.value)}
           renderItem={({ item }) => (
             <OptionRow
@@ -48,24 +41,8 @@ export function OptionSheet<Value extends string | number | null>({
           )}
           initialNumToRender={16}
           ItemSeparatorComponent={Divider}
-          ListEmptyComponent={<NoOptions searchTerm={searchTerm} />}
         />
       )}
     </OptionSheetLayout>
-  );
-}
-
-function filterOptions<Value>(
-  options: readonly SheetOption<Value>[],
-  query: string,
-): readonly SheetOption<Value>[] {
-  const searchTerm = normaliseSearchText(query);
-  if (searchTerm === '') {
-    return options;
-  }
-  return options.filter(({ label, description = '' }) =>
-    [label, description].some(text =>
-      normaliseSearchText(text).includes(searchTerm),
-    ),
   );
 }

@@ -1,10 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { screen, userEvent } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
 import { z } from 'zod';
 
 import { Button } from '../../src/shared/components/Button';
 import { FormTextField } from '../../src/shared/components/FormTextField';
+import { Notice } from '../../src/shared/components/Notice';
 import { Stepper } from '../../src/shared/components/Stepper';
 import { ZoneMap, type ZoneMapZone } from '../../src/shared/components/ZoneMap';
 import { renderComponent } from '../../test/renderComponent';
@@ -103,4 +105,12 @@ describe('FormTextField', () => {
 
     expect(await screen.findByRole('alert')).toHaveTextContent('Enter a name.');
   });
+});
+
+it('announces an error notice to screen readers', () => {
+  renderComponent(<Notice tone="danger" message="Enter a plate." />);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Enter a plate.',
+  );
 });

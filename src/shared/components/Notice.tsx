@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import type { Theme, Tone } from '../theme/theme';
 import { useThemedStyles } from '../theme/ThemeProvider';
@@ -19,6 +20,13 @@ export function Notice({
   icon = TONE_ICONS[tone],
 }: NoticeProps) {
   const styles = useThemedStyles(createStyles);
+
+  // Neither system announces the `alert` role by itself.
+  useEffect(() => {
+    if (tone === 'danger') {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [tone, message]);
 
   return (
     <View style={styles.notice}>

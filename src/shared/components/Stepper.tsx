@@ -32,7 +32,7 @@ export function Stepper({
         onPress={() => onChange(value - 1)}
       />
       <AppText
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         variant="reading"
         align="center"
         style={styles.value}

@@ -27,7 +27,7 @@ export function SwitchRow({
       {...rowProps}
       control={
         <Switch
-          aria-label={rowProps.title}
+          accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onChange}
           disabled={disabled}

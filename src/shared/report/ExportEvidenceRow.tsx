@@ -28,7 +28,7 @@ export function ExportEvidenceRow({ rentalId }: { rentalId: string }) {
       control={
         isRunning && (
           <ActivityIndicator
-            aria-label={t('common.loading')}
+            accessibilityLabel={t('common.loading')}
             color={color.primary}
           />
         )

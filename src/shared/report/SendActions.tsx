@@ -53,7 +53,7 @@ export function SendActions({ record, sideButton, onDone }: SendActionsProps) {
         <>
           <View style={styles.question}>
             <AppText
-              aria-live="polite"
+              accessibilityLiveRegion="polite"
               variant="bodyStrong"
               numberOfLines={3}
               style={styles.questionText}

@@ -26,7 +26,7 @@ export function PhotoPager({
         disabled={photoNumber === 1}
         onPress={() => onMove(-1)}
       />
-      <AppText variant="bodyStrong" aria-live="polite">
+      <AppText variant="bodyStrong" accessibilityLiveRegion="polite">
         {t('photos.viewer.position', { photoNumber, photoCount })}
       </AppText>
       <IconButton

@@ -27,7 +27,7 @@ export function PhotoStage({ photo, plate, children }: PhotoStageProps) {
       <View style={styles.stage}>
         {query.isPending && (
           <ActivityIndicator
-            aria-label={t('common.loading')}
+            accessibilityLabel={t('common.loading')}
             size="large"
             color={darkTheme.color.primary}
             style={StyleSheet.absoluteFill}

@@ -50,7 +50,7 @@ export function PdfPreview({ source }: { source: PdfSource }) {
       )}
       {!isDisplayed && (
         <ActivityIndicator
-          aria-label={t('common.loading')}
+          accessibilityLabel={t('common.loading')}
           size="large"
           color={color.primary}
         />

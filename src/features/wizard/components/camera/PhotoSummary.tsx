@@ -39,7 +39,7 @@ export function PhotoSummary({
         style={styles.thumbnail}
       />
       <View style={styles.text}>
-        <AppText aria-live="polite" variant="secondaryStrong">
+        <AppText accessibilityLiveRegion="polite" variant="secondaryStrong">
           {photoCount === 0
             ? t('wizard.camera.noPhoto')
             : t('domain.photoCount', { count: photoCount })}

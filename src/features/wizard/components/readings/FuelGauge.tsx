@@ -50,11 +50,12 @@ export function FuelGauge({ label, eighths, onChange }: FuelGaugeProps) {
       </View>
       <Slider
         tapToSeek
-        aria-label={label}
+        accessibilityLabel={label}
+        accessibilityValue={{ text: formatEighths(eighths) }}
         aria-valuemin={0}
         aria-valuemax={FULL_TANK_EIGHTHS}
         aria-valuenow={eighths}
-        aria-valuetext={formatEighths(eighths)}
+
         minimumValue={0}
         maximumValue={FULL_TANK_EIGHTHS}
         step={1}

@@ -12,6 +12,7 @@ import {
 } from '../../../test/renderApp';
 import { getDocument, prepareDraft } from '../../../test/scenarios';
 import { drawSignature, signPad } from '../../../test/signingScreens';
+import { flushMicrotasks } from '../../../test/testPhone';
 import {
   createRentalPhone,
   findHeading,
@@ -72,6 +73,15 @@ function openKeyboard() {
   return performAction(() =>
     DeviceEventEmitter.emit('keyboardWillShow', { endCoordinates }),
   );
+}
+
+function updateBrandingOnOtherPhone(changes) {
+  return act(async () => {
+    const otherPhone = await createTestPhone({ server: phone.server });
+    await otherPhone.services.branding.updateBranding(changes);
+    await otherPhone.syncNow();
+    await flushMicrotasks();
+  });
 }
 
 async function confirmOwner() {
@@ -241,13 +251,7 @@ describe('renter’s step', () => {
 describe('when another phone changes the terms during the renter’s step', () => {
   beforeEach(async () => {
     await signPad(phone, 'Sign and continue');
-    await act(async () => {
-      const otherPhone = await createTestPhone({ server: phone.server });
-      await otherPhone.services.branding.updateBranding({
-        termsText: 'No pets.',
-      });
-      await otherPhone.syncNow();
-    });
+    await updateBrandingOnOtherPhone({ termsText: 'No pets.' });
     await signPad(phone, 'Agree and sign');
   });
 
@@ -263,4 +267,20 @@ describe('when another phone changes the terms during the renter’s step', () =
       renterSignature: { signerName: 'Camille Martin' },
     });
   });
+});
+
+it('returns to the owner’s step when another phone changes the rates', async () => {
+  await signPad(phone, 'Sign and continue');
+
+  await updateBrandingOnOtherPhone({
+    rates: {
+      includedKmPerDay: 50,
+      extraKmPriceCents: 30,
+      fuelLitrePriceCents: null,
+    },
+  });
+
+  expect(
+    await screen.findByRole('button', { name: 'Sign and continue' }),
+  ).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { ReportDocument } from '../../../domain/entities/report';
 import type { DeclarationValues } from '../../../domain/forms/signingForms';
@@ -7,6 +8,8 @@ import type { SignatureInput } from '../../../services/media/captureService';
 import type { DeclarationInput } from '../../../services/reports/signingService';
 import { useServices } from '../../../shared/contexts';
 import { useStackNavigation } from '../../../shared/hooks/useStackNavigation';
+import { useToast } from '../../../shared/hooks/useToast';
+import { useOwnerSignatureReset } from './useOwnerSignatureReset';
 import { useReviewedDocument } from './useReviewedDocument';
 
 type SigningStep =
@@ -17,6 +20,8 @@ type SheetName = 'handBack' | 'declaration';
 
 export function useSigningFlow(document: ReportDocument) {
   const { reportId, ownerSignature } = document;
+  const { t } = useTranslation();
+  const showToast = useToast();
   const { signing } = useServices();
   const navigation = useStackNavigation();
   const [step, setStep] = useState<SigningStep>({
@@ -35,6 +40,12 @@ export function useSigningFlow(document: ReportDocument) {
     } else {
       setOpenSheet('handBack');
     }
+  });
+
+  useOwnerSignatureReset(ownerSignature !== null, () => {
+    setOpenSheet(null);
+    setStep({ signer: 'owner' });
+    showToast(t('errors.reportChanged'), 'warning');
   });
 
   function showPdf() {

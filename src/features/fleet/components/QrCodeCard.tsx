@@ -4,18 +4,16 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Vehicle } from '../../../domain/entities/vehicle';
 import type { PdfSource } from '../../../services/pdf/pdfFileService';
 import { AppText } from '../../../shared/components/AppText';
-import { Button } from '../../../shared/components/Button';
-import { ButtonRow } from '../../../shared/components/ButtonRow';
 import { Card } from '../../../shared/components/Card';
 import { IconButton } from '../../../shared/components/IconButton';
 import { ListRow } from '../../../shared/components/ListRow';
 import { Plate } from '../../../shared/components/Plate';
 import { Sheet } from '../../../shared/components/Sheet';
-import { useServices } from '../../../shared/contexts';
-import { useAction } from '../../../shared/hooks/useAction';
 import { useIsNarrowWindow } from '../../../shared/hooks/useIsNarrowWindow';
 import { useLanguage } from '../../../shared/hooks/useLanguage';
 import { useSheet } from '../../../shared/hooks/useSheet';
+import { SharePrintButtons } from '../../../shared/report/SharePrintButtons';
+import { usePdfSharing } from '../../../shared/report/usePdfSharing';
 import type { Theme } from '../../../shared/theme/theme';
 import { useThemedStyles } from '../../../shared/theme/ThemeProvider';
 import { VehicleQrCode } from './VehicleQrCode';
@@ -30,11 +28,9 @@ export function QrCodeCard({ vehicle }: { vehicle: Vehicle }) {
   const styles = useThemedStyles(createStyles);
   const { height } = useWindowDimensions();
   const isNarrow = useIsNarrowWindow();
-  const { sharing } = useServices();
   const { openSheet, sheetProps } = useSheet();
   const label: PdfSource = { kind: 'qrLabel', vehicleId: vehicle.id, language };
-  const share = useAction(() => sharing.sharePdf(label));
-  const print = useAction(() => sharing.printPdf(label));
+  const { share, print } = usePdfSharing(label);
   const isBusy = share.isRunning || print.isRunning;
 
   return (
@@ -69,21 +65,11 @@ export function QrCodeCard({ vehicle }: { vehicle: Vehicle }) {
         {...sheetProps}
         title={vehicle.name}
         footer={
-          <ButtonRow>
-            <Button
-              variant="secondary"
-              icon="share-variant"
-              label={t('common.share')}
-              busy={share.isRunning}
-              onPress={share.runAction}
-            />
-            <Button
-              icon="printer"
-              label={t('fleet.qr.print')}
-              busy={print.isRunning}
-              onPress={print.runAction}
-            />
-          </ButtonRow>
+          <SharePrintButtons
+            share={share}
+            print={print}
+            printLabel={t('fleet.qr.print')}
+          />
         }
       >
         <View style={styles.label}>

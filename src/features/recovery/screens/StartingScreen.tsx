@@ -16,7 +16,7 @@ export function StartingScreen() {
       <View style={styles.content}>
         <Logo />
         <ActivityIndicator
-          aria-label={t('common.loading')}
+          accessibilityLabel={t('common.loading')}
           color={color.primary}
         />
       </View>

@@ -29,7 +29,6 @@ export function DepositFields({ reports }: { reports: ReportSummary[] }) {
             name="depositCents"
             label={t('domain.deposit')}
             currency={currencyField.value}
-            enterKeyHint="done"
           />
         )}
         <SelectField

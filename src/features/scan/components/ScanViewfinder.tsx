@@ -39,7 +39,7 @@ export function ScanViewfinder({
       {session.status === 'granted' && (
         <QrScannerView {...session.viewfinderProps} onScan={onScan} />
       )}
-      <View aria-hidden style={StyleSheet.absoluteFill}>
+      <View aria-hidden style={styles.frame}>
         <Svg width="100%" height="100%" viewBox="0 0 100 100">
           <Path d={MASK_PATH} fill={color.scrim} fillRule="evenodd" />
           <Path
@@ -85,6 +85,8 @@ function createStyles({ color, spacing }: Theme) {
       overflow: 'hidden',
       backgroundColor: color.media,
     },
+    // Touches reach the camera, which focuses on a tap.
+    frame: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
     torch: { alignItems: 'flex-end' },
     hint: { paddingBottom: spacing.sm },
   });

@@ -4,12 +4,7 @@ import {
   decodePixels,
   drawImageFile,
 } from '../test/imageFixtures';
-import {
-  dragFinger,
-  openDraft,
-  pressButton,
-  startSigning,
-} from './support/draftSteps';
+import { dragFinger, openDraft, startSigning } from './support/draftSteps';
 import { expect, test } from './support/fixtures';
 
 const BACKGROUND_COLOR = '#00FF00';
@@ -83,9 +78,9 @@ test('a circle stays on its subject in an EXIF-rotated photo, on screen and in t
     photoUrls: [`data:image/jpeg;base64,${await createRotatedPhoto()}`],
   });
   await openDraft(phone, 'checkin');
-  await pressButton(phone, 'Take photo');
-  await pressButton(phone, 'Damage');
-  await pressButton(phone, 'Tyres, photo 1');
+  await phone.pressButton('Take photo');
+  await phone.pressButton('Damage');
+  await phone.pressButton('Tyres, photo 1');
 
   const canvas = page.getByRole('img', { name: /^Photo with/ });
   const locateMarker = async () =>
@@ -97,14 +92,14 @@ test('a circle stays on its subject in an EXIF-rotated photo, on screen and in t
   await dragFinger(phone, marker, { x: marker.x + 50, y: marker.y });
   await expectUprightWithCircleOnMarker(await canvas.screenshot());
 
-  await pressButton(phone, 'Done');
-  await pressButton(phone, 'Review');
+  await phone.pressButton('Done');
+  await phone.pressButton('Review');
   await startSigning(phone);
   await phone.drawSignature('Sophie Laurent');
-  await pressButton(phone, 'Sign and continue');
+  await phone.pressButton('Sign and continue');
   await expect(page.getByText('Agree and sign')).toBeVisible();
   await phone.drawSignature('Camille Martin');
-  await pressButton(phone, 'Agree and sign');
+  await phone.pressButton('Agree and sign');
 
   const pdfPages = page
     .getByRole('document', { name: 'PDF' })

@@ -1,10 +1,5 @@
 import { API_PROXY_PATH } from '../../dev/routes';
-import {
-  dragFinger,
-  openDraft,
-  pressButton,
-  startSigning,
-} from '../support/draftSteps';
+import { dragFinger, openDraft, startSigning } from '../support/draftSteps';
 import { describeInLanguages, expect, test } from '../support/fixtures';
 
 describeInLanguages(() => {
@@ -29,20 +24,20 @@ describeInLanguages(() => {
     await openDraft(phone, 'checkin');
     await startSigning(phone);
 
-    await pressButton(phone, 'Scratch on the right door');
+    await phone.pressButton('Scratch on the right door');
     await expect(page.getByLabel(t('photos.viewer.zoomIn'))).toBeVisible();
     await phone.captureScreen('photo-viewer');
     await page.getByLabel(t('photos.photoLabel', { count: 1 })).dblclick();
     await expect(page.getByLabel(t('photos.viewer.zoomOut'))).toBeEnabled();
     await phone.captureScreen('photo-viewer-zoomed');
-    await pressButton(phone, t('photos.viewer.next'));
+    await phone.pressButton(t('photos.viewer.next'));
     await phone.captureScreen('photo-viewer-imported');
-    await pressButton(phone, t('common.close'));
-    await pressButton(phone, t('common.back'));
+    await phone.pressButton(t('common.close'));
+    await phone.pressButton(t('common.back'));
 
     const name = t('domain.zone.rear');
-    await pressButton(phone, name);
-    await pressButton(phone, t('wizard.photoOf', { name, photoNumber: 2 }));
+    await phone.pressButton(name);
+    await phone.pressButton(t('wizard.photoOf', { name, photoNumber: 2 }));
     await expect(
       page.getByText(t('photos.annotation.hint.circle')),
     ).toBeVisible();
@@ -52,7 +47,7 @@ describeInLanguages(() => {
     await page.getByLabel(t('photos.annotation.color.yellow')).click();
     await dragFinger(phone, { x: 340, y: 310 }, { x: 262, y: 372 });
     await phone.captureScreen('annotation');
-    await pressButton(phone, t('photos.removal.action'));
+    await phone.pressButton(t('photos.removal.action'));
     await phone.captureScreen('annotation-removal');
   });
 
@@ -68,8 +63,7 @@ describeInLanguages(() => {
     await secondPhone.signIn();
 
     await openDraft(secondPhone, 'checkin');
-    await pressButton(
-      secondPhone,
+    await secondPhone.pressButton(
       t('reports.photoLabel', {
         title: t('domain.zone.front'),
         photoNumber: 1,

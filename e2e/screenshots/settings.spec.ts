@@ -48,7 +48,9 @@ describeInLanguages(() => {
     await expect(logoButton).toBeVisible();
     await phone.captureScreen('branding-empty');
 
-    await phone.pickFromGallery(logoButton, ['ios/Vanproof/Images.xcassets/LaunchLogo.imageset/LaunchLogo@3x.png']);
+    await phone.pickFromGallery(logoButton, [
+      'ios/Vanproof/Images.xcassets/LaunchLogo.imageset/LaunchLogo@3x.png',
+    ]);
     await page.getByLabel(t('branding.companyName')).fill('Alpine Vans');
     await page
       .getByRole('textbox', { name: t('branding.contact') })
@@ -84,6 +86,15 @@ describeInLanguages(() => {
 
     await page.route(`${API_PROXY_PATH}/media/*`, route =>
       route.fulfill({ status: 413 }),
+    );
+    await page.route(
+      `${API_PROXY_PATH}/media/*`,
+      route =>
+        route.fulfill({
+          status: 422,
+          json: { code: 'hashMismatch', detail: '' },
+        }),
+      { times: 1 },
     );
     await phone.setConditions({ isOffline: false });
     await expect(page.getByText(t('sync.state.queued'))).toHaveCount(0);

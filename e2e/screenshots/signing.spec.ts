@@ -1,4 +1,4 @@
-import { openDraft, pressButton, startSigning } from '../support/draftSteps';
+import { openDraft, startSigning } from '../support/draftSteps';
 import { describeInLanguages, expect, test } from '../support/fixtures';
 
 const RATES = {
@@ -25,26 +25,25 @@ describeInLanguages(() => {
 
     await expect(page.getByText(t('signing.pad.hint'))).toBeVisible();
     await phone.captureScreen('signing-owner');
-    await pressButton(phone, phone.email);
+    await phone.pressButton(phone.email);
     await page.getByLabel(t('signing.signer.name')).fill('Sophie Laurent');
     await phone.captureScreen('signing-owner-name');
-    await pressButton(phone, t('common.save'));
+    await phone.pressButton(t('common.save'));
     await phone.drawSignature('Sophie Laurent');
-    await pressButton(phone, t('signing.owner.submit'));
+    await phone.pressButton(t('signing.owner.submit'));
 
-    await pressButton(phone, t('signing.renter.submit'));
+    await phone.pressButton(t('signing.renter.submit'));
     await expect(page.getByText(t('errors.signatureTooSmall'))).toBeVisible();
     await phone.captureScreen('signing-renter-empty-pad');
-    await pressButton(phone, t('signing.readReport'));
+    await phone.pressButton(t('signing.readReport'));
     await phone.captureScreen('signing-report');
-    await pressButton(phone, t('signing.backToSigning'));
+    await phone.pressButton(t('signing.backToSigning'));
     await page
       .getByRole('button', { name: t('common.back'), exact: true })
       .click();
     await phone.captureScreen('signing-hand-back');
-    await pressButton(phone, t('signing.backToSigning'));
-    await pressButton(
-      phone,
+    await phone.pressButton(t('signing.backToSigning'));
+    await phone.pressButton(
       t('signing.renter.changeLanguage', { language: '' }),
     );
     await phone.captureScreen('signing-language');
@@ -62,39 +61,39 @@ describeInLanguages(() => {
       });
     }, RATES);
     await openDraft(phone, 'checkout');
-    await pressButton(phone, t('wizard.review.settlement'));
+    await phone.pressButton(t('wizard.review.settlement'));
 
     await expect(
       page.getByText(t('settlement.suggestion.title')),
     ).toBeVisible();
     await phone.captureScreen('settlement');
-    await pressButton(phone, 'Levelling ramps');
-    await pressButton(phone, t('common.save'));
+    await phone.pressButton('Levelling ramps');
+    await phone.pressButton(t('common.save'));
     await phone.captureScreen('settlement-charge-error');
     await page.getByRole('switch').check();
-    await pressButton(phone, t('common.save'));
-    await pressButton(phone, 'Scratch on the right door');
+    await phone.pressButton(t('common.save'));
+    await phone.pressButton('Scratch on the right door');
     await page.getByLabel(t('settlement.form.amount')).fill('180.00');
-    await pressButton(phone, t('common.save'));
-    await pressButton(phone, t('domain.chargeKind.distance'));
+    await phone.pressButton(t('common.save'));
+    await phone.pressButton(t('domain.chargeKind.distance'));
     await phone.captureScreen('settlement-charge');
-    await pressButton(phone, t('settlement.form.remove'));
+    await phone.pressButton(t('settlement.form.remove'));
     await phone.captureScreen('settlement-charge-removal');
-    await pressButton(phone, t('common.remove'));
+    await phone.pressButton(t('common.remove'));
     await expect(page.getByText(t('settlement.notCharged'))).toBeVisible();
     await phone.captureScreen('settlement-edited');
-    await pressButton(phone, t('common.done'));
+    await phone.pressButton(t('common.done'));
 
     await startSigning(phone);
     await phone.drawSignature('Sophie Laurent');
-    await pressButton(phone, t('signing.owner.submit'));
+    await phone.pressButton(t('signing.owner.submit'));
     await expect(page.getByText(t('signing.renter.submit'))).toBeVisible();
     await phone.drawSignature('Camille Martin');
     await phone.captureScreen('signing-renter');
-    await pressButton(phone, t('signing.comment.add'));
+    await phone.pressButton(t('signing.comment.add'));
     await phone.captureScreen('signing-comment');
-    await pressButton(phone, t('common.done'));
-    await pressButton(phone, t('signing.declaration.start'));
+    await phone.pressButton(t('common.done'));
+    await phone.pressButton(t('signing.declaration.start'));
     await phone.captureScreen('signing-declaration');
     await page
       .getByLabel(t('signing.declaration.witnessName'))
@@ -102,7 +101,7 @@ describeInLanguages(() => {
     await page
       .getByLabel(t('signing.declaration.explanation'))
       .fill('Keys left in the key box overnight.');
-    await pressButton(phone, t('common.continue'));
+    await phone.pressButton(t('common.continue'));
     await phone.drawSignature('Sam Weber');
     await phone.captureScreen('signing-witness');
   });
@@ -123,7 +122,7 @@ describeInLanguages(() => {
       );
     });
     await openDraft(phone, 'checkout');
-    await pressButton(phone, t('wizard.review.settlement'));
+    await phone.pressButton(t('wizard.review.settlement'));
 
     await expect(
       phone.page.getByText(t('settlement.noRates.title')),

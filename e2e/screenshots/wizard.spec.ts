@@ -6,10 +6,6 @@ function getButton(page: Page, name: string) {
   return page.getByRole('button', { name }).first();
 }
 
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 describeInLanguages(() => {
   test('check-out', async ({ phone, t }) => {
     const { page } = phone;
@@ -34,22 +30,22 @@ describeInLanguages(() => {
     await odometer.fill('45620');
     await phone.captureScreen('wizard-readings');
 
-    await pressButton(page, t('wizard.readings.start'));
-    await pressButton(page, t('wizard.confirm.ok'));
+    await phone.pressControl(t('wizard.readings.start'));
+    await phone.pressControl(t('wizard.confirm.ok'));
     await expect(getButton(page, t('wizard.confirm.unchanged'))).toBeVisible();
     await phone.captureScreen('wizard-camera-known-damage');
     await getButton(page, t('wizard.camera.details')).click();
     await phone.captureScreen('wizard-details-known-damage');
-    await pressButton(page, t('wizard.goToStep'));
+    await phone.pressControl(t('wizard.goToStep'));
     await phone.captureScreen('wizard-steps');
 
     await getButton(page, t('domain.zone.rear')).click();
-    await pressButton(page, t('wizard.camera.takePhoto'));
+    await phone.pressControl(t('wizard.camera.takePhoto'));
     await phone.captureScreen('wizard-camera');
-    await pressButton(page, t('wizard.camera.takePhoto'));
-    await pressButton(page, t('wizard.camera.showOverlay'));
+    await phone.pressControl(t('wizard.camera.takePhoto'));
+    await phone.pressControl(t('wizard.camera.showOverlay'));
     await phone.captureScreen('wizard-camera-overlay');
-    await pressButton(page, t('wizard.camera.damage'));
+    await phone.pressControl(t('wizard.camera.damage'));
     await page
       .getByRole('textbox', { name: t('wizard.details.note') })
       .fill('Scratch on the right door, about 12 cm, through the paint.');
@@ -65,16 +61,16 @@ describeInLanguages(() => {
     await phone.captureScreen('wizard-details-equipment');
 
     await phone.setConditions({ isOffline: true });
-    await pressButton(page, t('wizard.goToStep'));
+    await phone.pressControl(t('wizard.goToStep'));
     await getButton(page, t('domain.zone.interiorCab')).click();
     for (const region of ['interiorCab', 'livingArea', 'tyres'] as const) {
       await expect(
         page.getByRole('heading', { name: t(`domain.zone.${region}`) }),
       ).toBeVisible();
-      await pressButton(page, t('wizard.camera.takePhoto'));
-      await pressButton(page, t('wizard.confirm.ok'));
+      await phone.pressControl(t('wizard.camera.takePhoto'));
+      await phone.pressControl(t('wizard.confirm.ok'));
     }
-    await pressButton(page, t('wizard.review.sign'));
+    await phone.pressControl(t('wizard.review.sign'));
     await phone.captureScreen('wizard-review');
     await getButton(page, t('wizard.delete.action')).scrollIntoViewIfNeeded();
     await phone.captureScreen('wizard-review-zones');
@@ -111,29 +107,29 @@ describeInLanguages(() => {
       });
     });
     await getButton(page, 'Grand California').click();
-    await pressButton(page, t('wizard.review.sign'));
+    await phone.pressControl(t('wizard.review.sign'));
     await phone.captureScreen('wizard-odometer-warning');
 
-    await pressButton(page, t('wizard.odometerWarning.correct'));
-    await pressButton(page, t('wizard.readings.addDashboardPhoto'));
-    await pressButton(page, t('wizard.camera.takePhoto'));
+    await phone.pressControl(t('wizard.odometerWarning.correct'));
+    await phone.pressControl(t('wizard.readings.addDashboardPhoto'));
+    await phone.pressControl(t('wizard.camera.takePhoto'));
     await expect(
       getButton(page, t('wizard.camera.markOrRemove')),
     ).toBeVisible();
     await phone.captureScreen('wizard-dashboard-camera');
-    await pressButton(page, t('common.done'));
+    await phone.pressControl(t('common.done'));
     await phone.captureScreen('wizard-readings-electric');
-    await pressButton(page, t('common.retry'));
+    await phone.pressControl(t('common.retry'));
     await getButton(page, t('wizard.delete.action')).scrollIntoViewIfNeeded();
     await phone.captureScreen('wizard-readings-levels');
     await getButton(page, t('domain.deposit')).click();
     await phone.captureScreen('wizard-deposit');
-    await pressButton(page, t('common.done'));
-    await pressButton(page, t('wizard.delete.action'));
+    await phone.pressControl(t('common.done'));
+    await phone.pressControl(t('wizard.delete.action'));
     await phone.captureScreen('wizard-delete');
-    await pressButton(page, t('common.cancel'));
+    await phone.pressControl(t('common.cancel'));
 
-    await pressButton(page, t('wizard.backToReview'));
+    await phone.pressControl(t('wizard.backToReview'));
     const front = t('domain.zone.front');
     for (const [name, conditions] of [
       ['wizard-storage-full', { isStorageFull: true }],
@@ -141,9 +137,9 @@ describeInLanguages(() => {
     ] as const) {
       await phone.setConditions(conditions);
       await getButton(page, front).click();
-      await pressButton(page, t('wizard.addPhotoOf', { name: front }));
+      await phone.pressControl(t('wizard.addPhotoOf', { name: front }));
       await phone.captureScreen(name);
-      await pressButton(page, t('common.back'));
+      await phone.pressControl(t('common.back'));
     }
   });
 });

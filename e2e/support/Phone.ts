@@ -71,9 +71,9 @@ export class Phone {
     await this.setConditions({ photoUrls, captureCount: 0 });
   }
 
-  /** Presses the one button whose accessible name contains `name`. */
+  /** Presses the topmost button whose accessible name contains `name`. */
   pressButton(name: string | RegExp): Promise<void> {
-    return this.page.getByRole('button', { name }).click();
+    return this.page.getByRole('button', { name }).last().click();
   }
 
   /** Presses `button`, which opens the gallery, and picks the files at `paths`. */

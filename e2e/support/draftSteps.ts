@@ -7,22 +7,15 @@ interface PagePosition {
   y: number;
 }
 
-/** Presses the topmost button whose name contains `name`. */
-export function pressButton({ page }: Phone, name: string): Promise<void> {
-  return page.getByRole('button', { name }).last().click();
-}
-
 /** From Home, opens the account's only draft. */
 export function openDraft(phone: Phone, type: ReportType): Promise<void> {
-  return pressButton(
-    phone,
-    getTranslator(phone.language)(`home.draft.${type}`),
-  );
+  return phone.pressButton(getTranslator(phone.language)(`home.draft.${type}`));
 }
 
-export function startSigning({ page, language }: Phone): Promise<void> {
-  const name = getTranslator(language)('wizard.review.sign');
-  return page.getByRole('button', { name, exact: true }).click();
+export function startSigning(phone: Phone): Promise<void> {
+  return phone.pressControl(
+    getTranslator(phone.language)('wizard.review.sign'),
+  );
 }
 
 export async function dragFinger(

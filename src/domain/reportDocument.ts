@@ -1,3 +1,4 @@
+import { getDefaultRates } from './defaultRates';
 import type { Branding } from './entities/branding';
 import type { Language } from './entities/fields';
 import type { Rental } from './entities/rental';
@@ -27,7 +28,10 @@ export function takeSnapshot(
   return snapshotSchema.parse({
     vehicle,
     renter,
-    rental: { ...rental, rates: rental.rates ?? branding.rates },
+    rental: {
+      ...rental,
+      rates: rental.rates ?? getDefaultRates(branding, rental.currency),
+    },
     branding: {
       ...branding,
       termsText: getLegalTexts(branding, language).termsText,

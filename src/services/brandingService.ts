@@ -1,5 +1,6 @@
 import type { Executor } from '../database/database';
 import { findRecord } from '../database/repositories/recordRepository';
+import { NO_RATES } from '../domain/defaultRates';
 import { BRANDING_ID, type Branding } from '../domain/entities/branding';
 import type { MediaReference } from '../domain/entities/fields';
 import { toTimestamp } from '../domain/time';
@@ -28,11 +29,7 @@ const DEFAULT_BRANDING: Branding = {
   legalNoticesText: null,
   translations: [],
   currency: 'EUR',
-  rates: {
-    includedKmPerDay: null,
-    extraKmPriceCents: null,
-    fuelLitrePriceCents: null,
-  },
+  rates: NO_RATES,
 };
 
 export type BrandingChanges = Partial<

@@ -11,8 +11,9 @@ import {
   listRentalSummaries,
 } from '../database/repositories/rentalRepository';
 import { listRentalReports } from '../database/repositories/reportRepository';
-import type { Rates, Rental } from '../domain/entities/rental';
-import { isDraftReport, isSignedReport } from '../domain/entities/report';
+import type { Pricing } from '../domain/defaultRates';
+import type { Rental } from '../domain/entities/rental';
+import { isSignedReport } from '../domain/entities/report';
 import { assertFound, assertRule } from '../domain/errors';
 import { findPrimaryReport } from '../domain/rentalStatus';
 import {
@@ -26,7 +27,6 @@ import { toLocalDate } from '../domain/time';
 import type { Executor } from '../database/database';
 import { readBranding } from './brandingService';
 import { createRecordWriter } from './recordWriter';
-import { createDraftEditor } from './reports/draftEditor';
 import type { ServiceContext } from './serviceContext';
 
 export type RentalInput = Omit<
@@ -39,8 +39,8 @@ export interface RentalDetails extends RentalSummary {
   reports: ReportSummary[];
   /** The signed check-in's deposit, else the rental's. */
   depositCents: number;
-  /** What applies when `rental.rates` is null: the signed check-in's rates, else the account's. */
-  defaultRates: Rates;
+  /** What applies when `rental.rates` is null: the signed check-in's pricing, else the account's. */
+  defaultPricing: Pricing;
 }
 
 /** Something that the user can accept before saving. */
@@ -49,8 +49,7 @@ export type RentalWarning =
   | { kind: 'licenceExpiry'; licenceExpiry: string };
 
 export function createRentalService(context: ServiceContext) {
-  const { database, deviceId, adapters } = context;
-  const { saveDraftChanges } = createDraftEditor(context);
+  const { database, adapters } = context;
   const { saveRecord, deleteRecord } = createRecordWriter(context);
 
   function listRentals(
@@ -72,11 +71,12 @@ export function createRentalService(context: ServiceContext) {
       assertFound(summary, 'rental', rentalId);
       const reports = await listRentalReports(executor, rentalId);
       const checkin = findPrimaryReport(reports, 'checkin')?.signedContent;
+      const { currency, rates } =
+        checkin?.rental ?? (await readBranding(executor));
       return {
         ...summary,
         depositCents: checkin?.depositCents ?? summary.rental.depositCents,
-        defaultRates:
-          checkin?.rental.rates ?? (await readBranding(executor)).rates,
+        defaultPricing: { currency, rates },
         reports: reports.map(report => summariseReport(report, summary)),
       };
     });
@@ -141,27 +141,7 @@ export function createRentalService(context: ServiceContext) {
         await assertRentalHasNoReports(transaction, rentalId);
       }
       await saveRecord(transaction, 'rental', rental);
-      await updateOwnDrafts(transaction, previous, rental);
     });
-  }
-
-  /** A draft copies the deposit and the language when it starts, so it needs later changes too. */
-  async function updateOwnDrafts(
-    transaction: Executor,
-    previous: Rental,
-    { id, depositCents, language }: Rental,
-  ): Promise<void> {
-    const drafts = (await listRentalReports(transaction, id))
-      .filter(isDraftReport)
-      .filter(draft => draft.authorDeviceId === deviceId);
-    for (const draft of drafts) {
-      const isDepositChanged =
-        draft.type === 'checkin' && depositCents !== previous.depositCents;
-      await saveDraftChanges(transaction, draft.id, () => ({
-        ...(isDepositChanged && { depositCents }),
-        ...(language !== previous.language && { language }),
-      }));
-    }
   }
 
   function cancelRental(rentalId: string): Promise<void> {

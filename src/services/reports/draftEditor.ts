@@ -10,8 +10,6 @@ import { refreshDraft } from './refreshDraft';
 /** What is entered on the renter's step does not invalidate the owner's signature. */
 const RENTER_STEP_FIELDS = { language: null, renterComment: null };
 
-type BuildChanges = (content: DraftContent) => Partial<DraftContent>;
-
 export async function getDraft(
   executor: Executor,
   reportId: string,
@@ -41,41 +39,33 @@ export function createDraftEditor(context: ServiceContext) {
     return refreshDraft(executor, draft);
   }
 
-  /** Applies the fields that `buildChanges` returns. */
-  async function saveDraftChanges(
-    transaction: Executor,
+  /** Applies the fields that `buildChanges` returns, in one transaction. */
+  function editDraft(
     reportId: string,
-    buildChanges: BuildChanges,
+    buildChanges: (content: DraftContent) => Partial<DraftContent>,
   ): Promise<void> {
-    const draft = await getOwnDraft(transaction, reportId);
-    const previous = draft.draftContent;
-    const next = { ...previous, ...buildChanges(previous) };
-    if (isSameJson(previous, next)) {
-      return;
-    }
-    const keepsSignature = isSameJson(
-      { ...previous, ...RENTER_STEP_FIELDS },
-      { ...next, ...RENTER_STEP_FIELDS },
-    );
-    const keepsCover =
-      findCoverPhoto(previous)?.id === findCoverPhoto(next)?.id;
-    await saveRecord(transaction, 'report', {
-      ...draft,
-      cover: keepsCover ? draft.cover : null,
-      draftContent: keepsSignature ? next : { ...next, ownerSignature: null },
+    return database.runTransaction(async transaction => {
+      const draft = await getOwnDraft(transaction, reportId);
+      const previous = draft.draftContent;
+      const next = { ...previous, ...buildChanges(previous) };
+      if (isSameJson(previous, next)) {
+        return;
+      }
+      const keepsSignature = isSameJson(
+        { ...previous, ...RENTER_STEP_FIELDS },
+        { ...next, ...RENTER_STEP_FIELDS },
+      );
+      const keepsCover =
+        findCoverPhoto(previous)?.id === findCoverPhoto(next)?.id;
+      await saveRecord(transaction, 'report', {
+        ...draft,
+        cover: keepsCover ? draft.cover : null,
+        draftContent: keepsSignature ? next : { ...next, ownerSignature: null },
+      });
     });
   }
 
-  function editDraft(
-    reportId: string,
-    buildChanges: BuildChanges,
-  ): Promise<void> {
-    return database.runTransaction(transaction =>
-      saveDraftChanges(transaction, reportId, buildChanges),
-    );
-  }
-
-  return { getOwnDraft, saveDraftChanges, editDraft };
+  return { getOwnDraft, editDraft };
 }
 
 export function isSameJson(first: object, second: object): boolean {

@@ -1,7 +1,7 @@
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { Rates } from '../../../domain/entities/rental';
+import { getDefaultRates, type Pricing } from '../../../domain/defaultRates';
 import { toRatesFormValues } from '../../../domain/forms/ratesForm';
 import type { RentalFormValues } from '../../../domain/forms/rentalForm';
 import { joinParts } from '../../../domain/text';
@@ -11,12 +11,13 @@ import { SwitchRow } from '../../../shared/components/SwitchRow';
 import { RateFields } from '../../../shared/forms/RateFields';
 import { useLanguage } from '../../../shared/hooks/useLanguage';
 
-export function OwnRateFields({ defaultRates }: { defaultRates: Rates }) {
+export function OwnRateFields({ defaultPricing }: { defaultPricing: Pricing }) {
   const { t } = useTranslation();
   const language = useLanguage();
   const { control, setValue } = useFormContext<RentalFormValues>();
   const { field } = useController({ control, name: 'hasOwnRates' });
   const currency = useWatch({ control, name: 'currency' });
+  const defaultRates = getDefaultRates(defaultPricing, currency);
 
   function describeDefaultRates(): string {
     const { includedKmPerDay, extraKmPriceCents, fuelLitrePriceCents } =

@@ -65,7 +65,7 @@ export function RentalForm({
         <PeriodFields isNewRental={!rentalId} />
         <DepositFields reports={source.reports} />
         <LanguageField hasDraft={hasDraft} />
-        <OwnRateFields defaultRates={source.defaultRates} />
+        <OwnRateFields defaultPricing={source.defaultPricing} />
         <FormTextField
           control={form.control}
           name="notes"

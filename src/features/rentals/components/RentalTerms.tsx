@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { getDefaultRates } from '../../../domain/defaultRates';
 import { LANGUAGE_NAMES } from '../../../i18n';
 import { formatMoney } from '../../../i18n/numberFormat';
 import { listAgreedRates } from '../../../i18n/settlementText';
@@ -10,7 +11,9 @@ import { useLanguage } from '../../../shared/hooks/useLanguage';
 export function RentalTerms({ details }: { details: RentalDetails }) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { rental, depositCents, defaultRates } = details;
+  const { rental, depositCents, defaultPricing } = details;
+  const rates =
+    rental.rates ?? getDefaultRates(defaultPricing, rental.currency);
 
   return (
     <FieldValueList
@@ -19,10 +22,7 @@ export function RentalTerms({ details }: { details: RentalDetails }) {
           label: t('domain.deposit'),
           value: formatMoney(depositCents, rental.currency, language),
         },
-        ...listAgreedRates(
-          { ...rental, rates: rental.rates ?? defaultRates },
-          { t, language },
-        ),
+        ...listAgreedRates({ ...rental, rates }, { t, language }),
         {
           label: t('rentals.language'),
           value: LANGUAGE_NAMES[rental.language],

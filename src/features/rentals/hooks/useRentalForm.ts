@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { getDefaultRates } from '../../../domain/defaultRates';
 import {
   rentalFormSchema,
   toRentalFormValues,
@@ -23,7 +24,7 @@ const CHECKED_FIELDS = ['vehicleId', 'renterId', 'startAt', 'endAt'] as const;
 
 /** `rentalId` is the rental being edited, if any. */
 export function useRentalForm(
-  { rental, defaultRates }: RentalFormSource,
+  { rental, defaultPricing }: RentalFormSource,
   rentalId?: string,
 ) {
   const { t } = useTranslation();
@@ -33,7 +34,10 @@ export function useRentalForm(
   const navigation = useStackNavigation();
   const form = useForm({
     resolver: zodResolver(rentalFormSchema),
-    defaultValues: toRentalFormValues(rental, defaultRates),
+    defaultValues: toRentalFormValues(
+      rental,
+      getDefaultRates(defaultPricing, rental.currency),
+    ),
   });
 
   function describeWarning(warning: RentalWarning): string {

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import type { Rates } from '../../../domain/entities/rental';
+import type { Pricing } from '../../../domain/defaultRates';
 import { createDefaultPeriod } from '../../../domain/rentalPeriod';
 import type { ReportSummary } from '../../../domain/summaries';
 import type { RentalInput } from '../../../services/rentalService';
@@ -11,7 +11,7 @@ import type { ScreenProps } from '../../../shared/types/navigation';
 
 export interface RentalFormSource {
   rental: RentalInput;
-  defaultRates: Rates;
+  defaultPricing: Pricing;
   reports: ReportSummary[];
 }
 
@@ -53,7 +53,7 @@ export function useRentalFormSource({
         rates: null,
         notes: null,
       },
-      defaultRates: rates,
+      defaultPricing: { currency, rates },
       reports: [],
     };
   }

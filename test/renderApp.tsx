@@ -20,6 +20,8 @@ jest.useFakeTimers({
 });
 // Query results then arrive within the `act` scope of the event that caused them.
 notifyManager.setScheduler(queueMicrotask);
+// React captures a stack for each element, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;
 
 /** Launches the screens on `phone`. They own its databases until `closeApp`. */
 export async function renderApp(phone: TestPhone) {

@@ -14,7 +14,7 @@ import type { TextContext } from '../../i18n/textContext';
 import type { ChargeInput } from '../../services/reports/inspectionService';
 import type { ReportDetails } from '../../services/reports/reportService';
 
-export interface Suggestion {
+interface Suggestion {
   title: string;
   detail: string;
   charge: ChargeInput;

@@ -12,7 +12,7 @@ import { Sheet } from './Sheet';
 import { TimePicker } from './TimePicker';
 
 /** Local wall time: `date` is `YYYY-MM-DD` and `time` is `HH:mm`. */
-export interface LocalDateTime {
+interface LocalDateTime {
   date: string;
   time: string;
 }

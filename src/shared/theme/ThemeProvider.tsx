@@ -4,7 +4,7 @@ import { useColorScheme } from 'react-native';
 import { ReducedMotionProvider } from './ReducedMotionProvider';
 import { darkTheme, lightTheme, type Theme } from './theme';
 
-export type ThemePreference = 'system' | 'light' | 'dark';
+type ThemePreference = 'system' | 'light' | 'dark';
 
 interface ThemeProviderProps {
   preference: ThemePreference;

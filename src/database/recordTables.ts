@@ -116,6 +116,8 @@ export const reports = sqliteTable(
     status: text().$type<ReportStatus>().notNull(),
     localDate: text().notNull(),
     signedAt: text(),
+    /** `signedAt`, or the time of receipt if that is earlier. */
+    effectiveAt: text(),
     /** The signed reading, or its latest correction. Null for a draft. */
     odometerKm: integer(),
     needsPdf: integer({ mode: 'boolean' }).notNull(),
@@ -129,6 +131,7 @@ export const reports = sqliteTable(
     index('reports_by_vehicle').on(table.vehicleId, table.sortKey),
     index('reports_by_vehicle_signing').on(
       table.vehicleId,
+      table.effectiveAt,
       table.signedAt,
       table.type,
       table.id,

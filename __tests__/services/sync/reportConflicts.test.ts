@@ -227,3 +227,18 @@ describe('when a cloned installation signs different content under one id', () =
     ]);
   });
 });
+
+it('knows later damage after a check-in from a phone whose clock is a year ahead', async () => {
+  const { phoneA, phoneB, rentalId, vehicleId } = await shareRental();
+  phoneA.adapters.clock.timeMs += 365 * DAY_MS;
+  await completeReport(phoneA, rentalId);
+  await syncPhones(phoneA, phoneB);
+
+  await completeReport(phoneB, rentalId, 'checkout', {
+    damage: { Rear: 'Dent' },
+  });
+
+  expect(
+    await phoneB.services.condition.listZoneConditions(vehicleId),
+  ).toMatchObject([{ knownDamage: { note: 'Dent' } }]);
+});

@@ -62,6 +62,7 @@ CREATE TABLE `reports` (
 	`status` text NOT NULL,
 	`local_date` text NOT NULL,
 	`signed_at` text,
+	`effective_at` text,
 	`odometer_km` integer,
 	`needs_pdf` integer NOT NULL,
 	`needs_sending` integer NOT NULL,
@@ -73,7 +74,7 @@ CREATE UNIQUE INDEX `reports_by_sort_key` ON `reports` (`sort_key`);--> statemen
 CREATE INDEX `reports_by_rental` ON `reports` (`rental_id`,`signed_at`);--> statement-breakpoint
 CREATE INDEX `reports_by_status` ON `reports` (`status`,`deleted`,`sort_key`);--> statement-breakpoint
 CREATE INDEX `reports_by_vehicle` ON `reports` (`vehicle_id`,`sort_key`);--> statement-breakpoint
-CREATE INDEX `reports_by_vehicle_signing` ON `reports` (`vehicle_id`,`signed_at`,`type`,`id`);--> statement-breakpoint
+CREATE INDEX `reports_by_vehicle_signing` ON `reports` (`vehicle_id`,`effective_at`,`signed_at`,`type`,`id`);--> statement-breakpoint
 CREATE INDEX `reports_by_vehicle_odometer` ON `reports` (`vehicle_id`,`odometer_km`);--> statement-breakpoint
 CREATE INDEX `reports_by_renter` ON `reports` (`renter_id`,`sort_key`);--> statement-breakpoint
 CREATE INDEX `reports_by_pdf_need` ON `reports` (`needs_pdf`);--> statement-breakpoint

@@ -42,8 +42,15 @@ export async function findLatestSignedReport(
   const rows = await executor
     .select({ record: reports.record })
     .from(reports)
-    .where(and(eq(reports.vehicleId, vehicleId), isNotNull(reports.signedAt)))
-    .orderBy(desc(reports.signedAt), desc(reports.type), desc(reports.id))
+    .where(
+      and(eq(reports.vehicleId, vehicleId), isNotNull(reports.effectiveAt)),
+    )
+    .orderBy(
+      desc(reports.effectiveAt),
+      desc(reports.signedAt),
+      desc(reports.type),
+      desc(reports.id),
+    )
     .limit(1);
   return rows.map(row => row.record).find(isSignedReport) ?? null;
 }

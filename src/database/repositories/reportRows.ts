@@ -11,6 +11,7 @@ import { toLocalDate } from '../../domain/time';
 import type { Executor } from '../database';
 import { rentals, reports } from '../recordTables';
 import { listAddenda } from './addendumRepository';
+import { refreshEffectiveTime } from './receiptRepository';
 import { findRecord } from './recordRepository';
 import { replaceRow } from './replaceRow';
 import { buildSearchText } from './sqlFragments';
@@ -43,6 +44,9 @@ export async function writeReportRow(
     needsSending: report.status !== 'draft' && report.sentAt === null,
     summary,
   });
+  if (report.status !== 'draft') {
+    await refreshEffectiveTime(transaction, report.id);
+  }
   await transaction.run(sql`
     INSERT INTO report_search (rowid, search_text)
     SELECT sort_key, ${buildReportSearchText(report, parties)}

@@ -21,6 +21,8 @@ export function containsTerm(column: SQLWrapper, searchTerm: string): SQL {
 /** The cover of the latest signed report of the row in `vehicles`. */
 export const vehicleCover: SQL<MediaReference | null> = sql`(
   SELECT json_extract(reports.summary, '$.cover') FROM reports
-  WHERE reports.vehicle_id = vehicles.id AND reports.signed_at IS NOT NULL
-  ORDER BY reports.signed_at DESC, reports.type DESC, reports.id DESC LIMIT 1
+  WHERE reports.vehicle_id = vehicles.id AND reports.effective_at IS NOT NULL
+  ORDER BY reports.effective_at DESC, reports.signed_at DESC,
+    reports.type DESC, reports.id DESC
+  LIMIT 1
 )`.mapWith((json: string) => mediaReferenceSchema.parse(JSON.parse(json)));

@@ -66,7 +66,7 @@ export async function openAccount({
     engine.restartSync();
   }
 
-  async function close(): Promise<void> {
+  async function closeAccount(): Promise<void> {
     closeController.abort();
     await engine.stopSync();
     await closeLocalAccount(localAccount);
@@ -81,6 +81,6 @@ export async function openAccount({
     unsyncedReports: createUnsyncedReportService(context, services),
     devices: createDeviceService(api),
     replaceToken,
-    close,
+    closeAccount,
   };
 }

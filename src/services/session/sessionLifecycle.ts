@@ -74,7 +74,7 @@ export function createSessionLifecycle(
   async function closeAccount(nextState: SessionState): Promise<void> {
     const services = findServices();
     store.setState(nextState, true);
-    await services?.close();
+    await services?.closeAccount();
   }
 
   function findServices(): AccountServices | null {

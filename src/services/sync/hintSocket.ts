@@ -38,18 +38,18 @@ export function createHintSocket(context: SyncContext, onHint: () => void) {
     }
   }
 
-  function disconnect(): void {
+  function closeConnection(): void {
     reconnectTimer.cancel();
     closeSocket?.();
     closeSocket = null;
   }
 
   /** Replaces the socket, which can die unnoticed when the network or the token changes. */
-  function reconnect(): void {
-    disconnect();
+  function reopenConnection(): void {
+    closeConnection();
     failureCount = 0;
     openSocket();
   }
 
-  return { reconnect, disconnect };
+  return { reopenConnection, closeConnection };
 }

@@ -36,7 +36,7 @@ export function createSyncEngine(context: SyncContext, services: Services) {
     if (isConnected) {
       restartSync();
     } else {
-      hintSocket.disconnect();
+      hintSocket.closeConnection();
       api.abortRequests();
     }
   }
@@ -45,7 +45,7 @@ export function createSyncEngine(context: SyncContext, services: Services) {
     if (isForeground) {
       restartSync();
     } else {
-      hintSocket.disconnect();
+      hintSocket.closeConnection();
       // The system may suspend the app before the write debounce ends.
       scheduler.requestRun();
     }
@@ -53,7 +53,7 @@ export function createSyncEngine(context: SyncContext, services: Services) {
 
   function restartSync(): void {
     scheduler.restartLoop();
-    hintSocket.reconnect();
+    hintSocket.reopenConnection();
   }
 
   function startSync(): void {
@@ -70,9 +70,9 @@ export function createSyncEngine(context: SyncContext, services: Services) {
   /** The caller aborts `closeSignal` first, so that no new request starts. */
   async function stopSync(): Promise<void> {
     subscriptions.forEach(unsubscribe => unsubscribe());
-    hintSocket.disconnect();
+    hintSocket.closeConnection();
     api.abortRequests();
-    await scheduler.stop();
+    await scheduler.stopLoop();
   }
 
   /** Sends everything that can be sent, and pulls. Does not wait for downloads. */

@@ -121,7 +121,7 @@ export function createSyncScheduler(
     }
   }
 
-  async function stop(): Promise<void> {
+  async function stopLoop(): Promise<void> {
     await waitUntilIdle();
     loopTimer.cancel();
     debounceTimer.cancel();
@@ -133,6 +133,6 @@ export function createSyncScheduler(
     handleCommit,
     isRunning,
     waitUntilIdle,
-    stop,
+    stopLoop,
   };
 }

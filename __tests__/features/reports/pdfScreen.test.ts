@@ -1,22 +1,19 @@
 import { screen } from '@testing-library/react-native';
 
-import { createShareSheet } from '../../../src/adapters/shareSheet';
 import {
   createPhonePair,
   createTestPhone,
   syncPhones,
 } from '../../../test/createTestPhone';
+import { launchAtPdf } from '../../../test/pdfScreen';
 import {
-  closeApp,
   openScreen,
   performAction,
   pressControl,
   renderApp,
-  typeText,
 } from '../../../test/renderApp';
 import {
   addRental,
-  addRenter,
   addVehicle,
   completeReport,
   getDocument,
@@ -25,11 +22,6 @@ import {
 } from '../../../test/scenarios';
 
 let phone;
-
-async function launchAtPdf(source) {
-  await renderApp(phone);
-  await openScreen('Pdf', { source });
-}
 
 async function addSignedReport(signingPhone, rentalId, type) {
   const id = await prepareDraft(signingPhone, rentalId, type);
@@ -43,10 +35,6 @@ async function launchWithoutResuming() {
   phone.adapters.pdfRenderer.failure = new Error('renderer timeout');
   await renderApp(phone);
   phone.adapters.pdfRenderer.failure = null;
-}
-
-function listFileNames(files) {
-  return files.map(({ path }) => path.split('/').at(-1));
 }
 
 describe('on the signing phone', () => {
@@ -81,7 +69,7 @@ describe('on the signing phone', () => {
   it('retries a failed build', async () => {
     const source = await addSignedReport(phone, rentalId, 'checkin');
     phone.adapters.pdfRenderer.failure = new Error('renderer timeout');
-    await launchAtPdf(source);
+    await launchAtPdf(phone, source);
     await screen.findByText('The PDF couldn’t be created');
     phone.adapters.pdfRenderer.failure = null;
 
@@ -95,7 +83,7 @@ describe('on the signing phone', () => {
     const source = await addSignedReport(phone, rentalId, 'checkin');
     const [photo] = (await getDocument(phone, source.id)).photos;
     phone.adapters.databaseDriver.deleteMediaContent(photo.mediaId);
-    await launchAtPdf(source);
+    await launchAtPdf(phone, source);
 
     await pressControl('Continue without it');
     await pressControl('Create PDF');
@@ -105,7 +93,7 @@ describe('on the signing phone', () => {
   });
 
   it('deletes the plaintext preview on leaving', async () => {
-    await launchAtPdf({
+    await launchAtPdf(phone, {
       kind: 'report',
       id: await completeReport(phone, rentalId),
     });
@@ -129,7 +117,7 @@ describe('on another phone', () => {
     signingPhone.adapters.pdfRenderer.failure = new Error('renderer timeout');
     const source = await addSignedReport(signingPhone, rentalId, 'checkin');
     await syncPhones(signingPhone, phone);
-    await launchAtPdf(source);
+    await launchAtPdf(phone, source);
     const releaseDownloads = server.delayRequests({ route: 'GET /media' });
 
     await pressControl('Create PDF');
@@ -146,7 +134,7 @@ describe('on another phone', () => {
     await syncPhones(signingPhone, phone);
     await phone.setConnected(false);
 
-    await launchAtPdf({ kind: 'report', id });
+    await launchAtPdf(phone, { kind: 'report', id });
 
     expect(
       await screen.findByText('The PDF isn’t on this phone yet'),
@@ -160,7 +148,10 @@ describe('on another phone', () => {
       await completeReport(signingPhone, rentalId);
       restoreDownloads = server.dropRequests({ route: 'GET /media' });
       await syncPhones(signingPhone, phone);
-      await launchAtPdf(await addSignedReport(phone, rentalId, 'checkout'));
+      await launchAtPdf(
+        phone,
+        await addSignedReport(phone, rentalId, 'checkout'),
+      );
     });
 
     it('builds the differential when the photos arrive', async () => {
@@ -204,117 +195,6 @@ describe('on another phone', () => {
   });
 });
 
-describe('sending', () => {
-  async function launchAtCheckin(email = 'camille@mail.example') {
-    phone = await createTestPhone();
-    const renterId = await addRenter(phone, { email });
-    const { rentalId } = await addRental(phone, { renterId });
-    const id = await completeReport(phone, rentalId);
-    await launchAtPdf({ kind: 'report', id });
-    return id;
-  }
-
-  it('opens the mail in one tap', async () => {
-    await launchAtCheckin();
-
-    await pressControl('Send to renter');
-
-    const [{ recipient, attachments }] = phone.adapters.shareSheet.mails;
-    expect(recipient).toBe('camille@mail.example');
-    expect(listFileNames(attachments)).toEqual([
-      'Check-in-AB-123-CD-2027-06-05.pdf',
-    ]);
-  });
-
-  it.each(['', 'camille@'])(
-    'asks for another address than "%s"',
-    async email => {
-      await launchAtCheckin(email);
-      await pressControl('Send to renter');
-      expect(screen.getByLabelText('Renter’s e-mail')).toHaveDisplayValue(
-        email,
-      );
-
-      await typeText('Renter’s e-mail', ' Camille@Mail.example ');
-      await pressControl('Save and send');
-
-      await screen.findByRole('button', { name: 'Mark as sent' });
-      expect(phone.adapters.shareSheet.mails).toMatchObject([
-        { recipient: 'camille@mail.example' },
-      ]);
-    },
-  );
-
-  it('rejects an invalid address under its field', async () => {
-    await launchAtCheckin('');
-    await pressControl('Send to renter');
-
-    await typeText('Renter’s e-mail', 'camille');
-    await pressControl('Save and send');
-
-    expect(screen.getByRole('alert')).toHaveTextContent(/name@example.com/);
-    expect(phone.adapters.shareSheet.mails).toEqual([]);
-  });
-
-  it('shares the PDF', async () => {
-    await launchAtCheckin();
-
-    await pressControl('Share');
-
-    expect(listFileNames(phone.adapters.shareSheet.sharedFiles)).toEqual([
-      'Check-in-AB-123-CD-2027-06-05.pdf',
-    ]);
-  });
-
-  describe('when the share sheet reports a cancellation', () => {
-    let reportId, openShareSheet;
-
-    async function readSentAt() {
-      await closeApp(phone);
-      return (await phone.services.reports.getReport(reportId)).report.sentAt;
-    }
-
-    beforeEach(async () => {
-      reportId = await launchAtCheckin();
-      openShareSheet = jest.fn(async () => ({
-        success: false,
-        dismissedAction: true,
-      }));
-      Object.assign(
-        phone.adapters.shareSheet,
-        createShareSheet({ share: { open: openShareSheet } }, 'android'),
-      );
-      await pressControl('Send to renter');
-    });
-
-    it('asks whether the mail went and shows no failure', () => {
-      expect(
-        screen.getByText('Did you send the e-mail to Camille Martin?'),
-      ).toBeOnTheScreen();
-      expect(screen.queryByText(/didn’t work/)).toBeNull();
-    });
-
-    it('marks the report as sent', async () => {
-      await pressControl('Mark as sent');
-
-      expect(screen.getByText('Sent')).toBeOnTheScreen();
-      expect(await readSentAt()).not.toBeNull();
-    });
-
-    it('leaves the report unsent after Not yet', async () => {
-      await pressControl('Not yet');
-
-      expect(await readSentAt()).toBeNull();
-    });
-
-    it('sends again', async () => {
-      await pressControl('Send again');
-
-      expect(openShareSheet).toHaveBeenCalledTimes(2);
-    });
-  });
-});
-
 describe('a PDF that is not stored', () => {
   beforeEach(async () => {
     phone = await createTestPhone();
@@ -322,7 +202,7 @@ describe('a PDF that is not stored', () => {
 
   it('prints the QR labels', async () => {
     const vehicleId = await addVehicle(phone);
-    await launchAtPdf({ kind: 'qrLabel', vehicleId, language: 'en' });
+    await launchAtPdf(phone, { kind: 'qrLabel', vehicleId, language: 'en' });
 
     await pressControl('Print');
 
@@ -332,7 +212,7 @@ describe('a PDF that is not stored', () => {
   });
 
   it('previews the sample report', async () => {
-    await launchAtPdf({ kind: 'sample', language: 'de' });
+    await launchAtPdf(phone, { kind: 'sample', language: 'de' });
 
     expect(phone.adapters.readDisplayedPdfText()).toContain('Musterprotokoll');
   });

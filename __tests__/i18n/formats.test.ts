@@ -39,7 +39,7 @@ it.each([
 it.each([
   [-3, '−3/8'],
   [1, '+1/8'],
-  [0, '0/8'],
+  [0, '±0'],
 ])('formats a fuel difference of %i eighths', (eighths, expected) => {
   expect(formatEighthsDifference(eighths)).toBe(expected);
 });

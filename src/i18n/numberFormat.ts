@@ -40,10 +40,10 @@ export function formatEighths(eighths: number): string {
   return `${eighths}/${FULL_TANK_EIGHTHS}`;
 }
 
-/** `−3/8`, `+1/8` or `0/8`. */
+/** `−3/8`, `+1/8` or `±0`. `0/8` would read as an empty tank. */
 export function formatEighthsDifference(differenceEighths: number): string {
   if (differenceEighths === 0) {
-    return formatEighths(0);
+    return '±0';
   }
   const sign = differenceEighths < 0 ? '−' : '+';
   return sign + formatEighths(Math.abs(differenceEighths));

@@ -18,7 +18,7 @@ import { ZoneSummaryRow } from './ZoneSummaryRow';
 interface CheckoutSummaryProps {
   document: ReportDocument;
   comparison: Comparison;
-  /** Shown under the changes. */
+  /** Shown under the changes and the charges. */
   children: ReactNode;
 }
 
@@ -77,9 +77,9 @@ export function CheckoutSummary({
         )}
         <FullReportRow reportId={document.reportId} />
       </CardList>
-      {children}
       <OdometerCorrectionBanner document={document} />
       {document.charges.length > 0 && <DepositCard document={document} />}
+      {children}
     </>
   );
 }

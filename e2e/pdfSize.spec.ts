@@ -1,11 +1,11 @@
 import { expect, test } from '@playwright/test';
 
 import type { ReportType } from '../src/domain/entities/report';
-import type { ImageProcessor } from '../src/interfaces/ImageProcessor';
 import { drawNoiseJpeg } from '../test/imageFixtures';
 import {
   createRenderingPhone,
   drawSignatureImage,
+  memoiseRendering,
   prepareOwnerSignedDraft,
 } from '../test/renderingPhone';
 import { addRental, getDocument, readPdf } from '../test/scenarios';
@@ -16,20 +16,9 @@ let photo: Buffer;
 
 test.beforeAll(async ({ browser }) => {
   phone = await createRenderingPhone(browser);
-  memoiseRendering(phone.adapters.imageProcessor);
+  memoiseRendering(phone);
   photo = await drawNoiseJpeg({ width: 4032, height: 3024 });
 });
-
-/** Every photo here has the same bytes and stamp, so each distinct rendering runs once. */
-function memoiseRendering(imageProcessor: ImageProcessor) {
-  const { renderVariants } = imageProcessor;
-  const results = new Map<string, ReturnType<typeof renderVariants>>();
-  imageProcessor.renderVariants = (base64, variants) => {
-    const key = JSON.stringify([base64.length, variants]);
-    results.set(key, results.get(key) ?? renderVariants(base64, variants));
-    return results.get(key)!;
-  };
-}
 
 async function signReport(
   rentalId: string,

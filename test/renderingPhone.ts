@@ -1,6 +1,7 @@
 import type { Browser } from 'playwright-core';
 
 import { renderHtmlToPdf } from '../dev/server/chromium';
+import type { MediaContent } from '../src/domain/entities/media';
 import type { ReportType } from '../src/domain/entities/report';
 import { drawImageFile } from './imageFixtures';
 import { addZonePhoto, getDocument } from './scenarios';
@@ -30,6 +31,26 @@ export async function createRenderingPhone(
   await phone.signIn();
   await phone.setConnected(false);
   return phone;
+}
+
+const renderings = new Map<string, Promise<MediaContent[]>>();
+
+/** Renders each distinct image and stamp once, for set-up with repeated photos. The result undoes this. */
+export function memoiseRendering({
+  adapters: { imageProcessor },
+}: TestPhone): () => void {
+  const { renderVariants } = imageProcessor;
+  imageProcessor.renderVariants = (base64, variants) => {
+    const key = JSON.stringify([base64.length, variants]);
+    renderings.set(
+      key,
+      renderings.get(key) ?? renderVariants(base64, variants),
+    );
+    return renderings.get(key)!;
+  };
+  return () => {
+    imageProcessor.renderVariants = renderVariants;
+  };
 }
 
 export function drawSignatureImage(): Promise<string> {

@@ -16,6 +16,8 @@ UNREACHABLE_LIMIT = 100_000
 )
 async def test_schemathesis_finds_no_server_error(api_process, client, tmp_path):
     command = [
+        # `poetry -C` writes a relative shebang, which fails in another working directory.
+        sys.executable,
         Path(sys.executable).with_name("schemathesis"),
         "run",
         OPENAPI_PATH,

@@ -21,7 +21,7 @@ async def stream_hints(
     device = await device_service.authenticate_device(session, resources.settings, token)
     await websocket.accept()
 
-    with resources.hint_hub.subscribe(device.account_id) as event:
+    with resources.hint_hub.subscribe_to_account(device.account_id) as event:
         disconnection = asyncio.create_task(wait_for_disconnection(websocket))
         disconnection.add_done_callback(lambda _task: event.set())
         try:

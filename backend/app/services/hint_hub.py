@@ -21,7 +21,7 @@ class HintHub:
         self._events_by_account: dict[UUID, set[asyncio.Event]] = {}
 
     @contextmanager
-    def subscribe(self, account_id: UUID) -> Iterator[asyncio.Event]:
+    def subscribe_to_account(self, account_id: UUID) -> Iterator[asyncio.Event]:
         """Yield an event that each change sets. Hints for a slow socket merge into one."""
         event = asyncio.Event()
         events = self._events_by_account.setdefault(account_id, set())

@@ -11,7 +11,7 @@ Secret = Annotated[SecretStr, Field(min_length=32)]
 class DatabaseSettings(BaseSettings):
     """The settings that migrations and maintenance commands need."""
 
-    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True, frozen=True)
 
     database_url: str = Field("postgresql://localhost/vanproof", pattern="^postgres(ql)?://")
     broker_url: str | None = None

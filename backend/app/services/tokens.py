@@ -2,6 +2,7 @@
 
 import hmac
 from dataclasses import dataclass
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
@@ -11,6 +12,7 @@ from app.schemas.errors import ErrorCode
 from app.settings import Settings
 
 JWT_ALGORITHM = "HS256"
+MAX_CACHED_TOKEN_COUNT = 10_000
 
 
 @dataclass(frozen=True)
@@ -38,7 +40,9 @@ def encode_token(settings: Settings, identity: DeviceIdentity) -> str:
     return jwt.encode(claims, derive_token_key(settings), JWT_ALGORITHM)
 
 
+@lru_cache(MAX_CACHED_TOKEN_COUNT)
 def decode_token(settings: Settings, token: str) -> DeviceIdentity:
+    """Verify the signature only, whose result never changes. The device may be revoked."""
     try:
         claims = jwt.decode(token, derive_token_key(settings), algorithms=[JWT_ALGORITHM])
     except jwt.InvalidTokenError as error:

@@ -2,6 +2,7 @@ import asyncio
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager, suppress
 
+import orjson
 import psycopg
 from psycopg import sql
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
@@ -16,7 +17,11 @@ async def open_database(
     settings: DatabaseSettings,
 ) -> AsyncIterator[async_sessionmaker[AsyncSession]]:
     engine = create_async_engine(
-        settings.sqlalchemy_url, pool_size=POOL_SIZE, max_overflow=0, hide_parameters=True
+        settings.sqlalchemy_url,
+        pool_size=POOL_SIZE,
+        max_overflow=0,
+        hide_parameters=True,
+        json_serializer=orjson.dumps,
     )
     try:
         yield async_sessionmaker(
@@ -37,6 +42,18 @@ async def begin_transaction(session: AsyncSession) -> AsyncIterator[None]:
     """
     async with session.info["pool_semaphore"], session.begin():
         yield
+
+
+@asynccontextmanager
+async def run_in_background(statement: Awaitable[None]) -> AsyncIterator[None]:
+    """Let PostgreSQL execute `statement` during the block, which must not use its session."""
+    task = asyncio.ensure_future(statement)
+    try:
+        # The task runs until it has sent the statement and waits for the result.
+        await asyncio.sleep(0)
+        yield
+    finally:
+        await task
 
 
 def run_with_session(

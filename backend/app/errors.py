@@ -45,5 +45,10 @@ class OpRejectedError(Exception):
         self.reason = reason
 
 
+class InvalidRecordError(OpRejectedError):
+    def __init__(self, detail: str) -> None:
+        super().__init__(RejectionReason.INVALID_RECORD, detail)
+
+
 class MailDeliveryError(Exception):
     """The SMTP server was unreachable or refused the message."""

@@ -9,7 +9,6 @@ from app.models import Account, DeletedAccount
 from app.repositories.statements import OWNER_ID, execute_statement
 
 SELECT_LAST_CURSOR = select(Account.last_cursor).where(Account.id == OWNER_ID)
-LOCK_LAST_CURSOR = SELECT_LAST_CURSOR.with_for_update(key_share=True)
 
 
 async def get_or_create_account(session: AsyncSession, email: str) -> Account:
@@ -29,11 +28,6 @@ async def find_email(session: AsyncSession, account_id: UUID) -> str | None:
 
 async def find_last_cursor(session: AsyncSession, account_id: UUID) -> datetime | None:
     return (await execute_statement(session, SELECT_LAST_CURSOR, owner_id=account_id)).scalar()
-
-
-async def lock_last_cursor(session: AsyncSession, account_id: UUID) -> datetime | None:
-    """Serialise the account's pushes. FOR NO KEY UPDATE leaves its uploads unblocked."""
-    return (await execute_statement(session, LOCK_LAST_CURSOR, owner_id=account_id)).scalar()
 
 
 async def delete_account(session: AsyncSession, account_id: UUID) -> None:

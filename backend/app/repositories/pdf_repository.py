@@ -8,12 +8,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from app.models import Account, Media, Record, RecordPdf
 
 
-class PdfReference(NamedTuple):
-    record_id: UUID
-    media_id: UUID
-    is_differential: bool
-
-
 class PdfReceipt(NamedTuple):
     received_at: datetime
     record_payload: str

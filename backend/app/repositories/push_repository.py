@@ -2,13 +2,14 @@
 
 from collections.abc import Collection
 from datetime import datetime
-from typing import Any
+from typing import Any, NamedTuple
 from uuid import UUID
 
 from sqlalchemy import (
     Boolean,
     ColumnElement,
     DateTime,
+    LargeBinary,
     Text,
     Uuid,
     bindparam,
@@ -21,22 +22,39 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.models import Account, Record, RecordPdf
 from app.repositories.notification_repository import NOTIFY_ACCOUNT
-from app.repositories.pdf_repository import PdfReference
-from app.repositories.record_repository import StoredRecord
 from app.repositories.statements import OWNER_ID, execute_statement, unnest_parameter
+from app.schemas.records import Entity
 
 
-def build_array_insert(model: type[Record | RecordPdf], **columns: ColumnElement[Any]) -> Insert:
-    """With one array for each column, one prepared statement serves any row count."""
+class ChangedRecord(NamedTuple):
+    """A `Record` row to write. Its ids stay validated text, which only PostgreSQL parses."""
+
+    id: str
+    entity: Entity
+    payload: bytes
+    server_updated_at: datetime
+    received_at: datetime | None
+    rental_id: str | None
+
+
+class PdfReference(NamedTuple):
+    record_id: str
+    media_id: str
+    is_differential: bool
+
+
+def build_list_insert(model: type[Record | RecordPdf], **columns: ColumnElement[Any]) -> Insert:
+    """With one list for each column, one prepared statement serves any row count."""
     return insert(model).from_select(["account_id", *columns], select(OWNER_ID, *columns.values()))
 
 
-INSERT_RECORDS = build_array_insert(
+# A list would need each quote escaped. Compact JSON contains no line feed.
+PAYLOAD_LINES = func.convert_from(bindparam("payload_lines", type_=LargeBinary()), "UTF8")
+INSERT_RECORDS = build_list_insert(
     Record,
     id=unnest_parameter("record_ids", Uuid()),
     entity=unnest_parameter("entities", Text()),
-    # An array would need each quote escaped. Compact JSON contains no line feed.
-    payload=func.string_to_table(bindparam("payload_lines", type_=Text()), "\n"),
+    payload=func.string_to_table(PAYLOAD_LINES, "\n"),
     server_updated_at=unnest_parameter("cursors", DateTime(timezone=True)),
     received_at=unnest_parameter("receipt_times", DateTime(timezone=True)),
     rental_id=unnest_parameter("rental_ids", Uuid()),
@@ -48,7 +66,7 @@ UPSERT_RECORDS = INSERT_RECORDS.on_conflict_do_update(
         for name in ("payload", "server_updated_at", "received_at", "rental_id")
     },
 )
-INSERT_PDFS = build_array_insert(
+INSERT_PDFS = build_list_insert(
     RecordPdf,
     record_id=unnest_parameter("pdf_record_ids", Uuid()),
     media_id=unnest_parameter("pdf_media_ids", Uuid()),
@@ -65,7 +83,7 @@ SAVE_CHANGES = NOTIFY_ACCOUNT.add_cte(
 async def save_changes(
     session: AsyncSession,
     account_id: UUID,
-    records: Collection[StoredRecord],
+    records: Collection[ChangedRecord],
     pdfs: Collection[PdfReference],
     last_cursor: datetime,
 ) -> None:
@@ -76,7 +94,7 @@ async def save_changes(
         owner_id=account_id,
         record_ids=[record.id for record in records],
         entities=[record.entity for record in records],
-        payload_lines="\n".join(record.payload for record in records),
+        payload_lines=b"\n".join(record.payload for record in records),
         cursors=[record.server_updated_at for record in records],
         receipt_times=[record.received_at for record in records],
         rental_ids=[record.rental_id for record in records],

@@ -2,11 +2,11 @@ from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Executable, Uuid, bindparam, func, literal_column, select, true
+from sqlalchemy import Executable, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.models import Record
-from app.repositories.statements import OWNER_ID, execute_statement, unnest_parameter
+from app.repositories.statements import OWNER_ID, execute_statement
 from app.schemas.records import Entity
 
 
@@ -18,20 +18,11 @@ class StoredRecord(NamedTuple):
     payload: str
     server_updated_at: datetime
     received_at: datetime | None
-    rental_id: UUID | None
 
 
 SELECT_RECORDS = select(*Record.__table__.c[StoredRecord._fields]).where(
     Record.account_id == OWNER_ID
 )
-
-# LATERAL with LIMIT forces one primary-key lookup for each id. Given `id = ANY(...)`, the planner
-# scans the whole account whenever the table's statistics predate that account's records.
-REQUESTED_IDS = select(unnest_parameter("record_ids", Uuid()).label("id")).subquery()
-REQUESTED_RECORD = (
-    SELECT_RECORDS.where(Record.id == REQUESTED_IDS.c.id).limit(literal_column("1")).lateral()
-)
-SELECT_RECORDS_BY_ID = select(REQUESTED_RECORD).join_from(REQUESTED_IDS, REQUESTED_RECORD, true())
 
 PAGE_CANDIDATES = (
     SELECT_RECORDS.add_columns(
@@ -60,14 +51,6 @@ async def fetch_records(
 ) -> list[StoredRecord]:
     result = await execute_statement(session, statement, **parameters)
     return [StoredRecord(*row) for row in result.all()]
-
-
-async def list_records_by_id(
-    session: AsyncSession, account_id: UUID, record_ids: list[UUID]
-) -> list[StoredRecord]:
-    return await fetch_records(
-        session, SELECT_RECORDS_BY_ID, owner_id=account_id, record_ids=record_ids
-    )
 
 
 async def list_records_after(

@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from sqlalchemy import ARRAY, ColumnElement, CursorResult, Executable, Uuid, bindparam, func
+from sqlalchemy import JSON, ColumnElement, CursorResult, Executable, Uuid, bindparam, cast, func
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.types import TypeEngine
 
@@ -11,8 +11,11 @@ OWNER_ID = bindparam("owner_id", type_=Uuid())
 
 
 def unnest_parameter(name: str, item_type: TypeEngine[Any]) -> ColumnElement[Any]:
-    """Expand the array parameter `name` to one row for each item."""
-    return func.unnest(bindparam(name, type_=ARRAY(item_type, dimensions=1)))
+    """Expand the list parameter `name` to one row for each item.
+
+    The list travels as JSON, because psycopg builds an SQL array item by item in Python.
+    """
+    return cast(func.json_array_elements_text(bindparam(name, type_=JSON())), item_type)
 
 
 async def execute_statement(

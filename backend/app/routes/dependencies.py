@@ -13,7 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
 from app.repositories.media_store import MediaStore
 from app.services import device_service
 from app.services.hint_hub import HintHub
-from app.services.tokens import DeviceIdentity
+from app.services.tokens import DeviceIdentity, decode_token
 from app.settings import Settings
 
 
@@ -48,11 +48,17 @@ BearerCredentials = Annotated[
 ]
 
 
-async def authenticate_request(
-    credentials: BearerCredentials, session: DatabaseSession, resources: AppResources
-) -> DeviceIdentity:
-    token = credentials.credentials if credentials else ""
-    return await device_service.authenticate_device(session, resources.settings, token)
+async def read_token(credentials: BearerCredentials, resources: AppResources) -> DeviceIdentity:
+    return decode_token(resources.settings, credentials.credentials if credentials else "")
+
+
+# The token is genuine, but its device may be revoked. The route's service must check that.
+UncheckedDevice = Annotated[DeviceIdentity, Depends(read_token)]
+
+
+async def authenticate_request(device: UncheckedDevice, session: DatabaseSession) -> DeviceIdentity:
+    await device_service.authenticate_device(session, device)
+    return device
 
 
 CurrentDevice = Annotated[DeviceIdentity, Depends(authenticate_request)]

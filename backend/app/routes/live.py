@@ -6,6 +6,7 @@ from fastapi.security.utils import get_authorization_scheme_param
 from app.errors import AuthenticationError
 from app.routes.dependencies import AppResources, DatabaseSession
 from app.services import device_service
+from app.services.tokens import decode_token
 
 router = APIRouter()
 
@@ -18,7 +19,8 @@ async def stream_hints(
 ) -> None:
     """Send a hint on connection and after each change, until the token stops being valid."""
     _, token = get_authorization_scheme_param(websocket.headers.get("Authorization"))
-    device = await device_service.authenticate_device(session, resources.settings, token)
+    device = decode_token(resources.settings, token)
+    await device_service.authenticate_device(session, device)
     await websocket.accept()
 
     with resources.hint_hub.subscribe_to_account(device.account_id) as event:
@@ -27,7 +29,7 @@ async def stream_hints(
         try:
             while not disconnection.done():
                 event.clear()
-                await device_service.authenticate_device(session, resources.settings, token)
+                await device_service.authenticate_device(session, device)
                 await websocket.send_json(PULL_HINT)
                 await event.wait()
         except AuthenticationError as error:

@@ -1,11 +1,12 @@
 from collections import defaultdict
+from collections.abc import Mapping
 from typing import Any
 
 import orjson
 from fastapi import Response
 
 from app.middleware.error_handling import STATUS_BY_ERROR_CODE
-from app.schemas.base import ApiModel
+from app.schemas.base import format_timestamp
 from app.schemas.errors import ErrorCode, ErrorResponse
 
 AUTHENTICATION_ERRORS = (
@@ -31,6 +32,7 @@ def document_errors(*codes: ErrorCode) -> dict[int | str, dict[str, Any]]:
     }
 
 
-def build_verbatim_response(body: ApiModel) -> Response:
+def build_verbatim_response(body: Mapping[str, object]) -> Response:
     """Serialise with orjson, which copies each `orjson.Fragment` in without parsing it."""
-    return Response(orjson.dumps(body.model_dump()), media_type="application/json")
+    content = orjson.dumps(body, default=format_timestamp, option=orjson.OPT_PASSTHROUGH_DATETIME)
+    return Response(content, media_type="application/json")

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Response
 from pydantic import AfterValidator, AwareDatetime
 
 from app.limits import MAX_PUSH_BYTES
-from app.routes.dependencies import CurrentDevice, DatabaseSession
+from app.routes.dependencies import CurrentDevice, DatabaseSession, UncheckedDevice
 from app.routes.orjson_route import OrjsonRoute
 from app.routes.responses import (
     AUTHENTICATION_ERRORS,
@@ -40,10 +40,10 @@ Cursor = Annotated[AwareDatetime, AfterValidator(convert_to_utc)]
     openapi_extra={"x-max-body-bytes": MAX_PUSH_BYTES},
 )
 async def push_changes(
-    body: PushRequest, device: CurrentDevice, session: DatabaseSession
+    body: PushRequest, device: UncheckedDevice, session: DatabaseSession
 ) -> Response:
     """Merge `ops` in order, in one transaction."""
-    results = await push_service.apply_ops(session, device.account_id, body.ops)
+    results = await push_service.apply_ops(session, device, body.ops)
     return build_verbatim_response(PushResponse(results=results))
 
 

@@ -3,6 +3,7 @@ from typing import Annotated, Any, Literal
 
 from pydantic import Field, GetPydanticSchema, field_validator
 from pydantic_core import core_schema
+from typing_extensions import TypedDict
 
 from app.limits import MAX_PUSH_OP_COUNT
 from app.schemas.base import ApiModel, JsonObject, UtcDatetime
@@ -53,7 +54,7 @@ class RejectionReason(StrEnum):
     SIGNED_CONTENT_CHANGED = "signedContentChanged"
 
 
-class AcceptedOp(ApiModel):
+class AcceptedOp(TypedDict):
     """`record` is the merged record, or null when that equals the op's payload.
 
     `receivedAt` is when the server first received the record in signed form.
@@ -62,10 +63,10 @@ class AcceptedOp(ApiModel):
     id: str
     status: Literal["accepted"]
     record: Annotated[Any, document_as(SyncedRecord | None)]
-    received_at: UtcDatetime | None
+    receivedAt: UtcDatetime | None
 
 
-class RejectedOp(ApiModel):
+class RejectedOp(TypedDict):
     id: str
     status: Literal["rejected"]
     reason: RejectionReason
@@ -75,24 +76,24 @@ class RejectedOp(ApiModel):
 OpResult = Annotated[AcceptedOp | RejectedOp, Field(discriminator="status")]
 
 
-class PushResponse(ApiModel):
+class PushResponse(TypedDict):
     """One result for each op, in the order of the request."""
 
     results: list[OpResult]
 
 
-class Change(ApiModel):
+class Change(TypedDict):
     entity: Entity
     record: VerbatimRecord
-    received_at: UtcDatetime | None
+    receivedAt: UtcDatetime | None
 
 
-class PullResponse(ApiModel):
+class PullResponse(TypedDict):
     """`totalCount` is the account's record count when `since` is omitted, otherwise null."""
 
     changes: list[Change]
-    next_cursor: UtcDatetime
-    has_more: bool
-    total_count: int | None
+    nextCursor: UtcDatetime
+    hasMore: bool
+    totalCount: int | None
     epoch: str
-    server_time: UtcDatetime
+    serverTime: UtcDatetime

@@ -35,13 +35,13 @@ async def list_changes(
             Change(
                 entity=record.entity,
                 record=orjson.Fragment(record.payload),
-                received_at=record.received_at,
+                receivedAt=record.received_at,
             )
             for record in records
         ],
-        next_cursor=next_cursor,
-        has_more=next_cursor < last_cursor,
-        total_count=total_count,
+        nextCursor=next_cursor,
+        hasMore=next_cursor < last_cursor,
+        totalCount=total_count,
         epoch=str(epoch),
-        server_time=datetime.now(UTC),
+        serverTime=datetime.now(UTC),
     )

@@ -1,5 +1,3 @@
-from datetime import timedelta
-
 import jwt
 import pytest
 
@@ -8,6 +6,7 @@ from tests.support.api import (
     get_device_id,
     get_error,
 )
+from tests.support.database import add_idle_days
 from tests.support.factories import (
     create_id,
 )
@@ -17,10 +16,6 @@ def reencode_token(client, key, algorithm):
     token = client.headers["Authorization"].removeprefix("Bearer ")
     claims = jwt.decode(token, options={"verify_signature": False})
     client.headers["Authorization"] = f"Bearer {jwt.encode(claims, key, algorithm)}"
-
-
-def add_idle_days(database, day_count):
-    database.execute("UPDATE devices SET last_seen_at = last_seen_at - %s", [timedelta(day_count)])
 
 
 @pytest.mark.parametrize(

@@ -36,6 +36,7 @@ from tests.support.report_factories import (
 )
 
 CHECKIN = build_signed_report(odometerKm=45_000)
+CHECKIN_METADATA = {name: CHECKIN[name] for name in CHECKIN if name != "signedContent"}
 ADDENDUM = build_addendum(CHECKIN)
 ZONE_ENTRY = build_zone_entry()
 DECLARED = {"renterSignature": None, "declaration": build_declaration()}
@@ -131,6 +132,9 @@ async def test_record_cannot_change_its_entity(client):
         pytest.param({"entityId": create_id()}, id="other entityId"),
         pytest.param({"op": "merge"}, id="unknown op"),
         pytest.param({"payload": None}, id="no payload"),
+        pytest.param({"payload": CHECKIN | {"signedContent": None}}, id="null content"),
+        pytest.param({"payload": CHECKIN_METADATA}, id="no content"),
+        pytest.param({"payload": CHECKIN | {"pdfMediaId": "x"}}, id="malformed PDF id"),
         pytest.param(
             {
                 "payload": CHECKIN

@@ -12,7 +12,7 @@ from typing_extensions import TypeAliasType
 from app.schemas.records.addendum import Addendum
 from app.schemas.records.branding import Branding
 from app.schemas.records.rental import Rental, Renter
-from app.schemas.records.report import DraftReport, Report, SignedReport
+from app.schemas.records.report import DraftReport, Report, ReportMetadata, SignedReport
 from app.schemas.records.vehicle import EquipmentItem, Vehicle, Zone
 
 Entity = Literal[
@@ -41,4 +41,9 @@ RECORD_ADAPTERS: dict[Entity, TypeAdapter[Any]] = {
     "rental": TypeAdapter(Rental),
     "report": TypeAdapter(Report),
     "addendum": TypeAdapter(Addendum),
+}
+# The same without a report's content, which is nearly all the data of an account.
+METADATA_ADAPTERS: dict[Entity, TypeAdapter[Any]] = {
+    **RECORD_ADAPTERS,
+    "report": TypeAdapter(ReportMetadata),
 }

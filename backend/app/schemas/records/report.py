@@ -101,14 +101,23 @@ class ReportHeader(StrictObject):
     cover: MediaReference | None
 
 
-class DraftReport(DeletableRecord, ReportHeader):
+class DraftReportMetadata(DeletableRecord, ReportHeader):
     status: Literal["draft"]
-    draftContent: DraftContent
 
 
-class SignedReport(SignedRecord, ReportHeader):
-    signedContent: SignedContent
+class SignedReportMetadata(SignedRecord, ReportHeader):
     diffPdfMediaId: Id | None
 
 
+class DraftReport(DraftReportMetadata):
+    draftContent: DraftContent
+
+
+class SignedReport(SignedReportMetadata):
+    signedContent: SignedContent
+
+
+ReportMetadata = Annotated[
+    DraftReportMetadata | SignedReportMetadata, Field(discriminator="status")
+]
 Report = Annotated[DraftReport | SignedReport, Field(discriminator="status")]

@@ -38,5 +38,9 @@ async function initialiseSkia(): Promise<typeof Skia> {
   const { JsiSkApi } = requireFromNode(
     '@shopify/react-native-skia/lib/commonjs/skia/web',
   );
-  return JsiSkApi(await initialiseCanvasKit());
+  const skia: typeof Skia = JsiSkApi(await initialiseCanvasKit());
+  // A phone decodes base64 natively. The web API calls a function for each byte.
+  skia.Data.fromBase64 = base64 =>
+    skia.Data.fromBytes(Buffer.from(base64, 'base64'));
+  return skia;
 }

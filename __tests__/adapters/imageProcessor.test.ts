@@ -7,6 +7,7 @@ import {
   addExifSegment,
   decodePixels,
   drawImageFile,
+  drawNoiseJpeg,
 } from '../../test/imageFixtures';
 import { createNodeImageProcessor } from '../../test/skia';
 
@@ -19,14 +20,18 @@ beforeAll(async () => {
   processor = await createNodeImageProcessor();
 });
 
-async function renderPixels(
+async function renderBase64(
   base64: string,
   variant: Partial<ImageVariant> = {},
 ) {
   const [content] = await processor.renderVariants(base64, [
     { maxEdgePx: 1280, format: 'jpeg', quality: 90, ...variant },
   ]);
-  return decodePixels(content!.base64);
+  return content!.base64;
+}
+
+async function renderPixels(base64: string, variant?: Partial<ImageVariant>) {
+  return decodePixels(await renderBase64(base64, variant));
 }
 
 function removeLastBytes(base64: string, byteCount: number) {
@@ -120,6 +125,34 @@ describe('renderVariants', () => {
     expect(pixels.getRgba(25, 20)[0]).toBeCloseTo((255 * 7) / 8, -1);
   });
 
+  it.each([1.2, 1.64, 1.95, 2, 3.15, 3.9])(
+    'keeps a one-pixel line at every offset in a downscale by %d',
+    async ratio => {
+      const size = { width: 1600, height: 32 };
+      const lines = Array.from({ length: 90 }, (_, index) => ({
+        x: 10 + index * 17,
+        y: 0,
+        width: 1,
+        height: size.height,
+        color: 'black',
+      }));
+
+      const pixels = await renderPixels(
+        await drawImageFile({ ...size, rectangles: lines }),
+        { maxEdgePx: size.width / ratio, format: 'png' },
+      );
+
+      const lineContrasts = lines.map(({ x }) => {
+        const scaledX = Math.floor((x * pixels.size.width) / size.width);
+        return [-1, 0, 1, 2]
+          .map(offset => 255 - pixels.getRgba(scaledX + offset, 4)[0]!)
+          .reduce((sum, contrast) => sum + contrast);
+      });
+      const exactContrast = 255 / ratio;
+      expect(Math.min(...lineContrasts)).toBeGreaterThan(exactContrast * 0.45);
+    },
+  );
+
   it.each([
     { format: 'jpeg', expectedRgba: [255, 255, 255, 255] },
     { format: 'png', expectedRgba: [0, 0, 0, 0] },
@@ -147,6 +180,67 @@ describe('renderVariants', () => {
     await renderPixels(base64);
 
     expect(onTimeout).toHaveBeenCalled();
+  });
+
+  it('lets timers run between decoding, drawing and encoding', async () => {
+    const base64 = await drawImageFile();
+    const onInterval = jest.fn();
+    const interval = setInterval(onInterval, 0);
+
+    await renderPixels(base64);
+    clearInterval(interval);
+
+    expect(onInterval.mock.calls.length).toBeGreaterThanOrEqual(3);
+  });
+});
+
+describe('size budget', () => {
+  const SIZE = { width: 480, height: 360 };
+  const MIN_QUALITY = 60;
+  let noise: string;
+
+  beforeAll(async () => {
+    noise = (await drawNoiseJpeg(SIZE)).toString('base64');
+  });
+
+  function renderWithBudget(maxBase64Length: number) {
+    return renderBase64(noise, {
+      budget: { maxBase64Length, minQuality: MIN_QUALITY },
+    });
+  }
+
+  it('leaves a result that fits unchanged', async () => {
+    const expected = await renderBase64(noise);
+
+    expect(await renderWithBudget(expected.length)).toBe(expected);
+  });
+
+  it('lowers the quality before the resolution', async () => {
+    const expected = await renderBase64(noise, { quality: MIN_QUALITY });
+
+    expect(await renderWithBudget(expected.length)).toBe(expected);
+  });
+
+  it('lowers the resolution until the result just fits', async () => {
+    const { length } = await renderWithBudget(20_000);
+
+    expect(length).toBeLessThanOrEqual(20_000);
+    expect(length).toBeGreaterThan(8_000);
+  });
+
+  it('compresses a reduced result only once', async () => {
+    const base64 = await renderWithBudget(20_000);
+
+    const { width } = await processor.measureImage(base64);
+    expect(base64).toBe(
+      await renderBase64(noise, { maxEdgePx: width, quality: MIN_QUALITY }),
+    );
+  });
+
+  it('stops at one pixel when no result can fit', async () => {
+    const size = await processor.measureImage(await renderWithBudget(1));
+
+    expect(size).toEqual({ width: 1, height: 1 });
   });
 });
 

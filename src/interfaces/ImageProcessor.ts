@@ -13,6 +13,8 @@ export interface ImageVariant {
   quality: number;
   /** Drawn into the bottom right corner. */
   stampText?: string;
+  /** A longer result is encoded again at `minQuality`, then at lower resolutions until it fits. */
+  budget?: { maxBase64Length: number; minQuality: number };
 }
 
 /** Every method applies EXIF orientation and throws `UnreadableImageError` for invalid input. */

@@ -6,7 +6,7 @@ import type { MediaReference } from '../domain/entities/fields';
 import { toTimestamp } from '../domain/time';
 import type { ImageVariant } from '../interfaces/ImageProcessor';
 import type { MediaService } from './media/mediaService';
-import { renderVariant } from './media/imageSizing';
+import { renderVariant } from './media/renderVariant';
 import { createRecordWriter } from './recordWriter';
 import type { ServiceContext } from './serviceContext';
 import { consumeFile } from './temporaryFiles';

@@ -8,17 +8,22 @@ import { buildStampText } from '../../domain/photoStamp';
 import type { ImageVariant } from '../../interfaces/ImageProcessor';
 import type { MediaService } from './mediaService';
 import type { ServiceContext } from '../serviceContext';
-import { fitJpegToBudget } from './imageSizing';
+import { renderVariant } from './renderVariant';
+
+/** 175 kB of JPEG, so that 24 photos, the logo and the fonts make a PDF below 5 MB. */
+const MAX_STAMPED_BASE64_LENGTH = 233_000;
+const MIN_STAMPED_QUALITY = 60;
 
 const THUMBNAIL: ImageVariant = { maxEdgePx: 400, format: 'jpeg', quality: 72 };
 const STAMPED_COPY: ImageVariant = {
   maxEdgePx: 1280,
   format: 'jpeg',
   quality: 74,
+  budget: {
+    maxBase64Length: MAX_STAMPED_BASE64_LENGTH,
+    minQuality: MIN_STAMPED_QUALITY,
+  },
 };
-
-/** 175 kB of JPEG, so that 24 photos, the logo and the fonts make a PDF below 5 MB. */
-const MAX_STAMPED_BASE64_LENGTH = 233_000;
 
 type PhotoVariants = Record<'thumbnail' | 'stamped', MediaContent>;
 export type PhotoVariantName = keyof PhotoVariants;
@@ -59,18 +64,21 @@ export function createPhotoVariantService(
     loadVariant(photo, plate, 'stamped').catch(() => undefined);
   }
 
+  /** Reduces the stamped copy if needed. Decoding the original instead would delay the PDF. */
   async function loadPdfCopy(
     photo: Photo,
     plate: string,
     maxBase64Length: number,
   ): Promise<MediaContent> {
     const stamped = await loadVariant(photo, plate, 'stamped');
-    return fitJpegToBudget(
-      imageProcessor,
-      stamped,
-      getStampedEdgePx(photo),
-      maxBase64Length,
-    );
+    if (stamped.base64.length <= maxBase64Length) {
+      return stamped;
+    }
+    return renderVariant(imageProcessor, stamped.base64, {
+      ...STAMPED_COPY,
+      quality: MIN_STAMPED_QUALITY,
+      budget: { maxBase64Length, minQuality: MIN_STAMPED_QUALITY },
+    });
   }
 
   async function buildVariants(
@@ -78,19 +86,13 @@ export function createPhotoVariantService(
     plate: string,
   ): Promise<PhotoVariants> {
     const original = await media.loadContent(photo);
-    const [thumbnail, fullQualityCopy] = await imageProcessor.renderVariants(
+    const [thumbnail, stamped] = await imageProcessor.renderVariants(
       original.base64,
       [THUMBNAIL, { ...STAMPED_COPY, stampText: buildStampText(photo, plate) }],
     );
-    if (!thumbnail || !fullQualityCopy) {
+    if (!thumbnail || !stamped) {
       throw new UnreadableImageError();
     }
-    const stamped = await fitJpegToBudget(
-      imageProcessor,
-      fullQualityCopy,
-      getStampedEdgePx(photo),
-      MAX_STAMPED_BASE64_LENGTH,
-    );
 
     const keys = getCacheKeys(photo, plate);
     await mediaStore.writeContent(keys.thumbnail, thumbnail);
@@ -110,8 +112,4 @@ function getCacheKeys(
     thumbnail: buildMediaKey(mediaId, 'thumbnail'),
     stamped: buildMediaKey(mediaId, `stamped/${plate}`),
   };
-}
-
-function getStampedEdgePx({ width, height }: Photo): number {
-  return Math.min(STAMPED_COPY.maxEdgePx, Math.max(width, height));
 }

@@ -1,6 +1,6 @@
 import type { SkCanvas, SkFont, SkPaint } from '@shopify/react-native-skia';
 
-import type { ImageSize } from '../interfaces/ImageProcessor';
+import type { ImageSize } from '../../interfaces/ImageProcessor';
 import type { SkiaScope } from './skiaScope';
 
 /** A fraction of the longer edge: about 6 pt on a photo a third of an A4 page wide. */

@@ -10,18 +10,20 @@ export interface SkiaScope {
   track<Resource extends SkiaResource>(resource: Resource): Resource;
 }
 
-/**
- * Runs `operation`, then frees its native memory. Skia's calls block JavaScript,
- * so this first yields to the event loop, which lets input run between images.
- */
+/** Skia's calls block JavaScript. Awaiting this between them lets input and rendering run. */
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, 0));
+}
+
+/** Yields to the event loop, runs `operation`, then frees its native memory. */
 export async function runInSkiaScope<Result>(
   skia: typeof Skia,
-  operation: (scope: SkiaScope) => Result,
+  operation: (scope: SkiaScope) => Result | Promise<Result>,
 ): Promise<Result> {
-  await new Promise<void>(resolve => setTimeout(resolve, 0));
+  await yieldToEventLoop();
   const resources: SkiaResource[] = [];
   try {
-    return operation({
+    return await operation({
       skia,
       track(resource) {
         resources.push(resource);

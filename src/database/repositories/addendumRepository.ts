@@ -1,17 +1,26 @@
-import { and, eq, gt, or, type SQL } from 'drizzle-orm';
+import { and, eq, gt, or, sql, type SQL } from 'drizzle-orm';
 
 import type { Addendum, AddendumDraft } from '../../domain/entities/addendum';
 import type { SignedReport } from '../../domain/entities/report';
 import type { Executor } from '../database';
 import { addendumDrafts } from '../localTables';
+import { definePreparedQuery } from '../preparedQuery';
 import { addenda } from '../recordTables';
 
+const getReportAddendaQuery = definePreparedQuery(executor =>
+  buildAddendaQuery(
+    executor,
+    eq(addenda.reportId, sql.placeholder('reportId')),
+  ),
+);
+
 /** Oldest first. */
-export function listAddenda(
+export async function listAddenda(
   executor: Executor,
   reportId: string,
 ): Promise<Addendum[]> {
-  return selectAddenda(executor, eq(addenda.reportId, reportId));
+  const rows = await getReportAddendaQuery(executor).all({ reportId });
+  return rows.map(row => row.record);
 }
 
 /** Lists the addenda to `report`, and those signed after it to the vehicle's other reports. */
@@ -81,10 +90,14 @@ async function selectAddenda(
   executor: Executor,
   condition: SQL | undefined,
 ): Promise<Addendum[]> {
-  const rows = await executor
+  const rows = await buildAddendaQuery(executor, condition);
+  return rows.map(row => row.record);
+}
+
+function buildAddendaQuery(executor: Executor, condition: SQL | undefined) {
+  return executor
     .select({ record: addenda.record })
     .from(addenda)
     .where(condition)
     .orderBy(addenda.signedAt, addenda.id);
-  return rows.map(row => row.record);
 }

@@ -2,16 +2,41 @@ import { eq, sql } from 'drizzle-orm';
 
 import type { Executor } from '../database';
 import { receipts } from '../localTables';
+import { definePreparedQuery } from '../preparedQuery';
 import { reports } from '../recordTables';
+
+const getReceiptQuery = definePreparedQuery(executor =>
+  executor
+    .select()
+    .from(receipts)
+    .where(eq(receipts.recordId, sql.placeholder('recordId'))),
+);
+
+const getReceiptUpsertQuery = definePreparedQuery(executor =>
+  executor
+    .insert(receipts)
+    .values({
+      recordId: sql.placeholder('recordId'),
+      receivedAt: sql.placeholder('receivedAt'),
+    })
+    .onConflictDoUpdate({
+      target: receipts.recordId,
+      set: { receivedAt: sql`excluded.received_at` },
+    }),
+);
+
+const getSigningTimeQuery = definePreparedQuery(executor =>
+  executor
+    .select({ signedAt: reports.signedAt })
+    .from(reports)
+    .where(eq(reports.id, sql.placeholder('recordId'))),
+);
 
 export async function findReceivedAt(
   executor: Executor,
   recordId: string,
 ): Promise<string | null> {
-  const [row] = await executor
-    .select()
-    .from(receipts)
-    .where(eq(receipts.recordId, recordId));
+  const [row] = await getReceiptQuery(executor).all({ recordId });
   return row?.receivedAt ?? null;
 }
 
@@ -20,28 +45,27 @@ export async function writeReceivedAt(
   recordId: string,
   receivedAt: string,
 ): Promise<void> {
-  await transaction
-    .insert(receipts)
-    .values({ recordId, receivedAt })
-    .onConflictDoUpdate({ target: receipts.recordId, set: { receivedAt } });
-  await refreshEffectiveTime(transaction, recordId);
+  await getReceiptUpsertQuery(transaction).run({ recordId, receivedAt });
+  const [report] = await getSigningTimeQuery(transaction).all({ recordId });
+  if (report) {
+    await transaction
+      .update(reports)
+      .set({ effectiveAt: getEffectiveTime(report.signedAt, receivedAt) })
+      .where(eq(reports.id, recordId));
+  }
 }
 
 /**
  * A report cannot be signed after the server received it. Without this cap, one
  * from a phone whose clock is ahead would hide the vehicle's later damage.
  */
-export async function refreshEffectiveTime(
-  transaction: Executor,
-  reportId: string,
-): Promise<void> {
-  const receivedAt = sql`(SELECT received_at FROM receipts WHERE record_id = ${reportId})`;
-  await transaction
-    .update(reports)
-    .set({
-      effectiveAt: sql`min(signed_at, coalesce(${receivedAt}, signed_at))`,
-    })
-    .where(eq(reports.id, reportId));
+export function getEffectiveTime(
+  signedAt: string | null,
+  receivedAt: string | null,
+): string | null {
+  return signedAt && receivedAt && receivedAt < signedAt
+    ? receivedAt
+    : signedAt;
 }
 
 export async function deleteAllReceipts(transaction: Executor): Promise<void> {

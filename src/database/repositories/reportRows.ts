@@ -1,4 +1,4 @@
-import { and, between, eq, max, ne, sql, type SQL } from 'drizzle-orm';
+import { and, between, eq, max, ne, sql } from 'drizzle-orm';
 
 import type { Report } from '../../domain/entities/report';
 import { getOdometerInForce } from '../../domain/odometer';
@@ -9,14 +9,48 @@ import {
 } from '../../domain/summaries';
 import { toLocalDate } from '../../domain/time';
 import type { Executor } from '../database';
+import { definePreparedQuery } from '../preparedQuery';
 import { rentals, reports } from '../recordTables';
 import { listAddenda } from './addendumRepository';
-import { refreshEffectiveTime } from './receiptRepository';
+import { findReceivedAt, getEffectiveTime } from './receiptRepository';
 import { findRecord } from './recordRepository';
 import { replaceRow } from './replaceRow';
+import { deleteSearchEntry, insertSearchEntry } from './reportSearchRepository';
 import { buildSearchText } from './sqlFragments';
 
 const SORT_KEYS_PER_MILLISECOND = 1000;
+
+type RentalIdColumn = 'id' | 'vehicleId' | 'renterId';
+
+const getDraftsQuery = definePreparedQuery((executor, column: RentalIdColumn) =>
+  executor
+    .select({ record: reports.record })
+    .from(reports)
+    .innerJoin(rentals, eq(rentals.id, reports.rentalId))
+    .where(
+      and(
+        eq(reports.status, 'draft'),
+        eq(reports.deleted, false),
+        eq(rentals[column], sql.placeholder('id')),
+      ),
+    ),
+);
+
+const getUsedSortKeyQuery = definePreparedQuery(executor =>
+  executor
+    .select({ usedKey: max(reports.sortKey) })
+    .from(reports)
+    .where(
+      and(
+        between(
+          reports.sortKey,
+          sql.placeholder('firstKey'),
+          sql.placeholder('lastKey'),
+        ),
+        ne(reports.id, sql.placeholder('id')),
+      ),
+    ),
+);
 
 /** Stores `report` with its summary and its entry in the search index. */
 export async function writeReportRow(
@@ -25,50 +59,39 @@ export async function writeReportRow(
 ): Promise<void> {
   const parties = await findParties(transaction, report);
   const summary = summariseReport(report, parties);
+  const receivedAt = await findReceivedAt(transaction, report.id);
 
-  await transaction.run(sql`
-    DELETE FROM report_search
-    WHERE rowid = (SELECT sort_key FROM reports WHERE id = ${report.id})`);
+  await deleteSearchEntry(transaction, report.id);
   const sortKey = await allocateSortKey(transaction, report);
   await replaceRow(transaction, reports, report, {
     sortKey,
     rentalId: report.rentalId,
-    vehicleId: parties.vehicle?.id,
-    renterId: parties.renter?.id,
+    vehicleId: parties.vehicle?.id ?? null,
+    renterId: parties.renter?.id ?? null,
     type: report.type,
     status: report.status,
     localDate: toLocalDate(summary.startedAt, summary.utcOffsetMinutes),
     signedAt: summary.signedAt,
+    effectiveAt: getEffectiveTime(summary.signedAt, receivedAt),
     odometerKm: await findOdometerInForce(transaction, report),
     needsPdf: needsPdf(report),
     needsSending: report.status !== 'draft' && report.sentAt === null,
     summary,
   });
-  if (report.status !== 'draft') {
-    await refreshEffectiveTime(transaction, report.id);
-  }
-  await transaction.run(sql`
-    INSERT INTO report_search (rowid, search_text)
-    SELECT sort_key, ${buildReportSearchText(report, parties)}
-    FROM reports WHERE id = ${report.id}`);
+  await insertSearchEntry(
+    transaction,
+    sortKey,
+    buildReportSearchText(report, parties),
+  );
 }
 
 /** A draft shows its rental's current vehicle and renter, so it follows their changes. */
 export async function refreshDraftRows(
   transaction: Executor,
-  rentalCondition: SQL,
+  rentalColumn: RentalIdColumn,
+  id: string,
 ): Promise<void> {
-  const drafts = await transaction
-    .select({ record: reports.record })
-    .from(reports)
-    .innerJoin(rentals, eq(rentals.id, reports.rentalId))
-    .where(
-      and(
-        eq(reports.status, 'draft'),
-        eq(reports.deleted, false),
-        rentalCondition,
-      ),
-    );
+  const drafts = await getDraftsQuery(transaction, rentalColumn).all({ id });
   for (const { record } of drafts) {
     await writeReportRow(transaction, record);
   }
@@ -97,15 +120,11 @@ async function allocateSortKey(
   const firstKey =
     Date.parse(getInspection(report).startedAt) * SORT_KEYS_PER_MILLISECOND;
   const lastKey = firstKey + SORT_KEYS_PER_MILLISECOND - 1;
-  const [row] = await executor
-    .select({ usedKey: max(reports.sortKey) })
-    .from(reports)
-    .where(
-      and(
-        between(reports.sortKey, firstKey, lastKey),
-        ne(reports.id, report.id),
-      ),
-    );
+  const [row] = await getUsedSortKeyQuery(executor).all({
+    firstKey,
+    lastKey,
+    id: report.id,
+  });
   return (row?.usedKey ?? firstKey - 1) + 1;
 }
 

@@ -8,6 +8,7 @@ import type {
 } from '../../domain/summaries';
 import { normaliseSearchText } from '../../domain/text';
 import type { Executor } from '../database';
+import { definePreparedQuery } from '../preparedQuery';
 import { reports } from '../recordTables';
 import { containsTerm } from './sqlFragments';
 
@@ -18,6 +19,41 @@ const reportSearch = sqliteTable('report_search', {
   rowid: integer().notNull(),
   searchText: text().notNull(),
 });
+
+const getEntryDeleteQuery = definePreparedQuery(executor =>
+  executor
+    .delete(reportSearch)
+    .where(
+      eq(
+        reportSearch.rowid,
+        sql`(SELECT sort_key FROM reports WHERE id = ${sql.placeholder('reportId')})`,
+      ),
+    ),
+);
+
+const getEntryInsertQuery = definePreparedQuery(executor =>
+  executor.insert(reportSearch).values({
+    // op-sqlite binds an integer beyond 32 bits as a double.
+    rowid: sql`CAST(${sql.placeholder('sortKey')} AS INTEGER)`,
+    searchText: sql.placeholder('searchText'),
+  }),
+);
+
+/** Call this before the report's row changes, because the row holds the entry's key. */
+export async function deleteSearchEntry(
+  transaction: Executor,
+  reportId: string,
+): Promise<void> {
+  await getEntryDeleteQuery(transaction).run({ reportId });
+}
+
+export async function insertSearchEntry(
+  transaction: Executor,
+  sortKey: number,
+  searchText: string,
+): Promise<void> {
+  await getEntryInsertQuery(transaction).run({ sortKey, searchText });
+}
 
 /** Newest first. */
 export async function searchReportSummaries(

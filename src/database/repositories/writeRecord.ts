@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Addendum } from '../../domain/entities/addendum';
 import type { Entity, RecordByEntity } from '../../domain/entities/records';
@@ -12,6 +12,7 @@ import {
 } from '../../domain/rentalStatus';
 import { normaliseSearchText } from '../../domain/text';
 import type { Executor } from '../database';
+import { definePreparedQuery } from '../preparedQuery';
 import * as tables from '../recordTables';
 import { findRecord } from './recordRepository';
 import { replaceRow } from './replaceRow';
@@ -45,6 +46,19 @@ const RECORD_WRITERS: RecordWriters = {
   addendum: writeAddendum,
 };
 
+const getReportStatesQuery = definePreparedQuery(executor => {
+  const { reports } = tables;
+  return executor
+    .select({ type: reports.type, status: reports.status })
+    .from(reports)
+    .where(
+      and(
+        eq(reports.rentalId, sql.placeholder('rentalId')),
+        eq(reports.deleted, false),
+      ),
+    );
+});
+
 /**
  * Stores `record` as given and refreshes every column derived from it, so the
  * result does not depend on the order in which records arrive. Queues nothing.
@@ -74,7 +88,7 @@ async function writeVehicle(
       vehicle.vin,
     ]),
   });
-  await refreshDraftRows(transaction, eq(tables.rentals.vehicleId, vehicle.id));
+  await refreshDraftRows(transaction, 'vehicleId', vehicle.id);
 }
 
 async function writeRenter(
@@ -90,7 +104,7 @@ async function writeRenter(
       renter.licenceNo,
     ]),
   });
-  await refreshDraftRows(transaction, eq(tables.rentals.renterId, renter.id));
+  await refreshDraftRows(transaction, 'renterId', renter.id);
 }
 
 async function writeRental(
@@ -98,18 +112,16 @@ async function writeRental(
   rental: Rental,
 ): Promise<void> {
   await writeRentalRow(transaction, rental);
-  await refreshDraftRows(transaction, eq(tables.rentals.id, rental.id));
+  await refreshDraftRows(transaction, 'id', rental.id);
 }
 
 async function writeRentalRow(
   transaction: Executor,
   rental: Rental,
 ): Promise<void> {
-  const { reports } = tables;
-  const reportStates = await transaction
-    .select({ type: reports.type, status: reports.status })
-    .from(reports)
-    .where(and(eq(reports.rentalId, rental.id), eq(reports.deleted, false)));
+  const reportStates = await getReportStatesQuery(transaction).all({
+    rentalId: rental.id,
+  });
   const status = deriveRentalStatus(rental, reportStates);
 
   await replaceRow(transaction, tables.rentals, rental, {
@@ -118,7 +130,7 @@ async function writeRentalRow(
     startAt: rental.startAt,
     endAt: rental.endAt,
     status,
-    dueAt: findNextHandover(rental, status)?.dueAt,
+    dueAt: findNextHandover(rental, status)?.dueAt ?? null,
   });
 }
 

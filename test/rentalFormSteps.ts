@@ -1,6 +1,6 @@
 import type { StackRoutes } from '../src/shared/types/navigation';
 import { closeApp, openScreen, pressControl, renderApp } from './renderApp';
-import { addRenter, addVehicle, FIRST_PAGE } from './scenarios';
+import { addRenter, addVehicle, ALL_ROWS } from './scenarios';
 import type { TestPhone } from './testPhone';
 
 export async function openRentalForm(
@@ -21,7 +21,7 @@ export async function openCompleteRentalForm(phone: TestPhone) {
 
 export async function readStoredRental(phone: TestPhone) {
   await closeApp(phone);
-  const [summary] = await phone.services.rentals.listRentals({}, FIRST_PAGE);
+  const [summary] = await phone.services.rentals.listRentals({}, ALL_ROWS);
   return summary?.rental;
 }
 

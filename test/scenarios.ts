@@ -12,7 +12,7 @@ import { encodeFakeSignature } from './fakes/fakeSignaturePad';
 import type { PdfSource } from '../src/services/pdf/pdfFileService';
 import type { TestPhone } from './testPhone';
 
-export const FIRST_PAGE = { offset: 0, limit: 50 };
+export const ALL_ROWS = { offset: 0, limit: 1_000 };
 
 interface InspectionOptions extends DraftFieldChanges {
   /** New damage: the note for each zone name. */

@@ -4,14 +4,13 @@ import { MINUTE_MS } from '../src/domain/time';
 import {
   addRental,
   addRenter,
+  ALL_ROWS,
   completeReport,
   getDocument,
   prepareDraft,
   signReport,
 } from './scenarios';
 import { flushMicrotasks, type TestPhone } from './testPhone';
-
-export const ALL_ROWS = { offset: 0, limit: 1_000 };
 
 export async function addRenters(phone: TestPhone, renterCount: number) {
   for (let index = 0; index < renterCount; index += 1) {

@@ -1,5 +1,5 @@
 import { closeApp, renderApp } from '../../test/renderApp';
-import { FIRST_PAGE, readPdfText } from '../../test/scenarios';
+import { ALL_ROWS, readPdfText } from '../../test/scenarios';
 import {
   completeCheckinOnScreen,
   createRentalPhone,
@@ -13,7 +13,7 @@ it('prints "location not recorded" when the permission is denied', async () => {
   await completeCheckinOnScreen(phone);
 
   await closeApp(phone);
-  const [report] = await phone.services.reports.searchReports({}, FIRST_PAGE);
+  const [report] = await phone.services.reports.searchReports({}, ALL_ROWS);
   expect(
     await readPdfText(phone, { kind: 'report', id: report!.id }),
   ).toContain('location not recorded');

@@ -4,7 +4,7 @@ import {
   addRental,
   addRenter,
   completeReport,
-  FIRST_PAGE,
+  ALL_ROWS,
   getDocument,
   prepareDraft,
   signReport,
@@ -74,7 +74,7 @@ describe('cancelling and deleting', () => {
   it('deletes a planned rental with no reports', async () => {
     await services.rentals.deleteRental(rentalId);
 
-    expect(await services.rentals.listRentals({}, FIRST_PAGE)).toEqual([]);
+    expect(await services.rentals.listRentals({}, ALL_ROWS)).toEqual([]);
   });
 
   it('refuses to delete a rental that has a draft', async () => {

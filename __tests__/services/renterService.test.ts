@@ -1,5 +1,5 @@
 import { createTestPhone } from '../../test/createTestPhone';
-import { addRental, FIRST_PAGE } from '../../test/scenarios';
+import { addRental, ALL_ROWS } from '../../test/scenarios';
 
 let services, rentalId, renterId;
 
@@ -20,5 +20,5 @@ it('deletes a renter whose only rental was deleted', async () => {
 
   await services.renters.deleteRenter(renterId);
 
-  expect(await services.renters.listRenters('', FIRST_PAGE)).toEqual([]);
+  expect(await services.renters.listRenters('', ALL_ROWS)).toEqual([]);
 });

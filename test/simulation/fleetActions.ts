@@ -1,6 +1,6 @@
 import { buildRental, buildRenter } from '../factories/records';
 import { encodeFakeImage } from '../fakes/fakeImageProcessor';
-import { ALL_ROWS } from '../syncScenarios';
+import { ALL_ROWS } from '../scenarios';
 import type { TestPhone } from '../testPhone';
 import { pickItem, type Action, type StepContext } from './world';
 

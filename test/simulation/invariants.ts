@@ -9,7 +9,7 @@ import { listMediaIds } from '../../src/domain/mediaReferences';
 import { getInspection } from '../../src/domain/summaries';
 import { getSyncBadgeState } from '../../src/domain/syncStatus';
 import { readPhoneReplica, readServerReplica } from '../replicas';
-import { ALL_ROWS } from '../syncScenarios';
+import { ALL_ROWS } from '../scenarios';
 import type { TestPhone } from '../testPhone';
 import { listAllVehicles } from './fleetActions';
 import type { World } from './world';

@@ -5,12 +5,13 @@ import {
 import { buildDraftReport } from '../factories/reports';
 import {
   addZonePhoto,
+  ALL_ROWS,
   buildSignatureInput,
   getDocument,
   prepareDraft,
   signReport,
 } from '../scenarios';
-import { ALL_ROWS, getReportRecord } from '../syncScenarios';
+import { getReportRecord } from '../syncScenarios';
 import { pickItem, type Action, type StepContext } from './world';
 
 async function pickHandover({ phone, choice }: StepContext) {

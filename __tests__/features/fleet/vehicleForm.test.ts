@@ -15,7 +15,7 @@ import {
   addRental,
   addVehicle,
   completeReport,
-  FIRST_PAGE,
+  ALL_ROWS,
 } from '../../../test/scenarios';
 import type { TestPhone } from '../../../test/testPhone';
 
@@ -36,7 +36,7 @@ async function findStoredVehicle(searchTerm = 'Van A') {
   await closeApp(phone);
   const [summary] = await phone.services.fleet.listVehicles(
     { searchTerm },
-    FIRST_PAGE,
+    ALL_ROWS,
   );
   return summary?.vehicle;
 }

@@ -8,7 +8,7 @@ import {
   renderApp,
   typeText,
 } from '../../../test/renderApp';
-import { addRental, addRenter, FIRST_PAGE } from '../../../test/scenarios';
+import { addRental, addRenter, ALL_ROWS } from '../../../test/scenarios';
 import type { TestPhone } from '../../../test/testPhone';
 
 let phone: TestPhone;
@@ -29,7 +29,7 @@ async function openRenter(renterId: string) {
 
 async function listStoredRenters() {
   await closeApp(phone);
-  const summaries = await phone.services.renters.listRenters('', FIRST_PAGE);
+  const summaries = await phone.services.renters.listRenters('', ALL_ROWS);
   return summaries.map(({ renter }) => renter);
 }
 

@@ -16,7 +16,7 @@ import {
   addZonePhoto,
   buildSignatureInput,
   completeReport,
-  FIRST_PAGE,
+  ALL_ROWS,
   getDocument,
   prepareDraft,
   signReport,
@@ -174,7 +174,7 @@ describe("another phone's draft", () => {
 
   async function listStoredReports() {
     await closeApp(phone);
-    return phone.services.reports.searchReports({}, FIRST_PAGE);
+    return phone.services.reports.searchReports({}, ALL_ROWS);
   }
 
   beforeEach(async () => {

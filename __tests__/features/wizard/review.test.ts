@@ -5,7 +5,7 @@ import {
   addZonePhoto,
   buildSignatureInput,
   completeReport,
-  FIRST_PAGE,
+  ALL_ROWS,
   getDocument,
   prepareDraft,
 } from '../../../test/scenarios';
@@ -166,9 +166,7 @@ it('deletes the draft and its stored step after a confirmation', async () => {
   await pressControl('Delete');
 
   await closeApp(phone);
-  expect(await phone.services.reports.searchReports({}, FIRST_PAGE)).toEqual(
-    [],
-  );
+  expect(await phone.services.reports.searchReports({}, ALL_ROWS)).toEqual([]);
   expect(items.get('wizard')).not.toContain(reportId);
 });
 

@@ -5,7 +5,7 @@ import {
   addRental,
   addVehicle,
   completeReport,
-  FIRST_PAGE,
+  ALL_ROWS,
 } from '../../../test/scenarios';
 
 let phone, fleet, layout, vehicleId;
@@ -54,7 +54,7 @@ it('archives a vehicle that has rentals', async () => {
   await fleet.removeVehicle(vehicleId);
 
   expect(
-    await fleet.listVehicles({ isArchived: true, searchTerm: '' }, FIRST_PAGE),
+    await fleet.listVehicles({ isArchived: true, searchTerm: '' }, ALL_ROWS),
   ).toMatchObject([{ vehicle: { id: vehicleId } }]);
 });
 

@@ -3,7 +3,7 @@ import { createTestPhone, syncPhones } from '../../../test/createTestPhone';
 import {
   addRental,
   completeReport,
-  FIRST_PAGE,
+  ALL_ROWS,
   getDocument,
   getZoneEntry,
   prepareDraft,
@@ -91,7 +91,7 @@ it('deletes a draft', async () => {
   await services.drafts.deleteDraft(await prepareDraft(phone, rentalId));
   await phone.waitUntilIdle();
 
-  expect(await services.reports.searchReports({}, FIRST_PAGE)).toEqual([]);
+  expect(await services.reports.searchReports({}, ALL_ROWS)).toEqual([]);
 });
 
 it('reports no change for an untouched check-out', async () => {

@@ -4,7 +4,7 @@ import {
   addRenter,
   addVehicle,
   completeReport,
-  FIRST_PAGE,
+  ALL_ROWS,
 } from '../../../test/scenarios';
 
 let phone, horizon, summit;
@@ -33,7 +33,7 @@ beforeEach(async () => {
   await phone.services.drafts.startDraft(summit.rentalId, 'checkin');
 });
 
-async function findVehicleNames(filter, page = FIRST_PAGE) {
+async function findVehicleNames(filter, page = ALL_ROWS) {
   const reports = await phone.services.reports.searchReports(filter, page);
   return reports.map(report => report.vehicleName);
 }
@@ -105,6 +105,6 @@ it("finds a draft by its vehicle's new name", async () => {
 
 it('finds a renter without accents', async () => {
   expect(
-    await phone.services.renters.listRenters('lucia', FIRST_PAGE),
+    await phone.services.renters.listRenters('lucia', ALL_ROWS),
   ).toMatchObject([{ renter: { id: summit.renterId } }]);
 });

@@ -1,5 +1,6 @@
 import { isSignedRecord, type SyncedRecord } from './entities/records';
 import { ReportLockedError } from './errors';
+import { isEqualJson } from './jsonEquality';
 
 const MUTABLE_FIELDS = ['updatedAt', 'status'];
 const WRITE_ONCE_FIELDS = ['pdfMediaId', 'diffPdfMediaId', 'sentAt'];
@@ -17,10 +18,7 @@ export function assertSignedRecordIsPreserved(
     const isMutable =
       MUTABLE_FIELDS.includes(field) ||
       (WRITE_ONCE_FIELDS.includes(field) && value === null);
-    if (
-      !isMutable &&
-      JSON.stringify(value) !== JSON.stringify(nextValues.get(field))
-    ) {
+    if (!isMutable && !isEqualJson(value, nextValues.get(field))) {
       throw new ReportLockedError(previous.id);
     }
   }

@@ -2,6 +2,7 @@ import type { Executor } from '../../database/database';
 import { getRecord } from '../../database/repositories/recordRepository';
 import type { DraftContent, DraftReport } from '../../domain/entities/report';
 import { assertRule, ReportLockedError } from '../../domain/errors';
+import { isEqualJson } from '../../domain/jsonEquality';
 import { findCoverPhoto } from '../../domain/zoneStatus';
 import { createRecordWriter } from '../recordWriter';
 import type { ServiceContext } from '../serviceContext';
@@ -48,10 +49,10 @@ export function createDraftEditor(context: ServiceContext) {
       const draft = await getOwnDraft(transaction, reportId);
       const previous = draft.draftContent;
       const next = { ...previous, ...buildChanges(previous) };
-      if (isSameJson(previous, next)) {
+      if (isEqualJson(previous, next)) {
         return;
       }
-      const keepsSignature = isSameJson(
+      const keepsSignature = isEqualJson(
         { ...previous, ...RENTER_STEP_FIELDS },
         { ...next, ...RENTER_STEP_FIELDS },
       );
@@ -66,8 +67,4 @@ export function createDraftEditor(context: ServiceContext) {
   }
 
   return { getOwnDraft, editDraft };
-}
-
-export function isSameJson(first: object, second: object): boolean {
-  return JSON.stringify(first) === JSON.stringify(second);
 }

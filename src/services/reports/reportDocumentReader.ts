@@ -47,18 +47,25 @@ export async function readReportDocument(
   report: Report,
   texts: Texts,
 ): Promise<ReportDocument> {
-  if (isSignedReport(report)) {
-    return report.signedContent;
-  }
-  const draft = await refreshDraft(executor, report);
-  const document = await readDraftDocument(executor, draft, texts);
+  return isSignedReport(report)
+    ? report.signedContent
+    : readDraftDocument(executor, await refreshDraft(executor, report), texts);
+}
+
+/** `draft` must come from `refreshDraft`. An owner's signature on other figures is omitted. */
+export async function readDraftDocument(
+  executor: Executor,
+  draft: DraftReport,
+  texts: Texts,
+): Promise<ReportDocument> {
+  const document = await assembleFromRecords(executor, draft, texts);
   return document.ownerSignature &&
     !(await hasOwnerSignedFigures(executor, document))
     ? { ...document, ownerSignature: null }
     : document;
 }
 
-async function readDraftDocument(
+async function assembleFromRecords(
   executor: Executor,
   draft: DraftReport,
   texts: Texts,

@@ -16,6 +16,7 @@ import {
 } from '../../domain/entities/snapshot';
 import { assertRule } from '../../domain/errors';
 import { computeFingerprint } from '../../domain/fingerprint';
+import { isEqualJson } from '../../domain/jsonEquality';
 import { MAX_NAME_LENGTH } from '../../domain/limits';
 import { assertNoSignedReport } from '../../domain/rentalStatus';
 import { listSigningBlockers } from '../../domain/signingRules';
@@ -25,12 +26,12 @@ import type { CaptureService, SignatureInput } from '../media/captureService';
 import { createRecordWriter } from '../recordWriter';
 import type { ServiceContext } from '../serviceContext';
 import type { CoverService } from './coverService';
-import { createDraftEditor, isSameJson } from './draftEditor';
+import { createDraftEditor } from './draftEditor';
 import {
   deleteOwnerSignedFigures,
   writeOwnerSignedFigures,
 } from './ownerSignedFigures';
-import { readReportDocument } from './reportDocumentReader';
+import { readDraftDocument } from './reportDocumentReader';
 
 const SIGNER_NAME_SETTING = 'signerName';
 
@@ -160,7 +161,7 @@ export function createSigningService(
       );
       assertRule(
         !reviewedDocument ||
-          isSameJson(
+          isEqualJson(
             { ...document, ...UNREVIEWED_FIELDS },
             { ...reviewedDocument, ...UNREVIEWED_FIELDS },
           ),
@@ -213,7 +214,7 @@ export function createSigningService(
       await listRentalReports(executor, draft.rentalId),
       draft.type,
     );
-    const document = await readReportDocument(executor, draft, texts);
+    const document = await readDraftDocument(executor, draft, texts);
     const blockerKinds = listSigningBlockers(document).map(
       blocker => blocker.kind,
     );

@@ -1,14 +1,10 @@
-import canonicalize from 'canonicalize';
-
 import type { Change } from '../../api/syncApi';
 import type { Executor } from '../../database/database';
 import { writeReceivedAt } from '../../database/repositories/receiptRepository';
 import { findRecord } from '../../database/repositories/recordRepository';
 import { writeRecord } from '../../database/repositories/writeRecord';
-import {
-  isValidRecord,
-  type SyncedRecord,
-} from '../../domain/entities/records';
+import { isValidRecord } from '../../domain/entities/records';
+import { isEqualJson } from '../../domain/jsonEquality';
 import {
   hasConflictingSignedContent,
   mergeRecord,
@@ -38,8 +34,4 @@ export async function applyChange(
   }
   await writeRecord(transaction, entity, mergedRecord);
   return 'written';
-}
-
-function isEqualJson(first: SyncedRecord, second: SyncedRecord): boolean {
-  return canonicalize(first) === canonicalize(second);
 }

@@ -20,6 +20,12 @@ export const media = sqliteTable('media', {
   uploadState: text().$type<Media['uploadState']>().notNull(),
   uploadedAt: text(),
   ownerId: text(),
+  isLocalOnly: integer({ mode: 'boolean' }).notNull().default(false),
+});
+
+/** Discarded files whose content is still in the `MediaStore`, which commits separately. */
+export const discardedMedia = sqliteTable('discarded_media', {
+  id: text().primaryKey(),
 });
 
 export const syncOps = sqliteTable(

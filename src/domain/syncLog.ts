@@ -43,7 +43,7 @@ export interface SyncLogEntry {
 
 type FileDescription = Pick<SyncSubject, 'kind' | 'name'>;
 
-/** Describes a file that no record refers to, such as a photo removed from its draft. */
+/** Describes a file that no record refers to, such as a photo of an unsigned addendum. */
 export function describeUnreferencedFile({ mime }: Media): FileDescription {
   return { kind: mime === 'application/pdf' ? 'pdf' : 'photo', name: null };
 }

@@ -41,7 +41,7 @@ export async function countViolations(world: World): Promise<Violations> {
   );
   return {
     lostSignedRecordCount: lostRecords.length,
-    lostPhotoCount: countLostPhotos(world),
+    lostPhotoCount: countLostPhotos(world) + countDraftsWithLostFiles(world),
     divergedReplicaCount: divergedPhones.length,
   };
 }
@@ -77,6 +77,14 @@ function countLostPhotos({ server, photos, discardedPhotoIds }: World) {
       !discardedPhotoIds.has(id) &&
       !(visiblePhotoIds.includes(id) && media.get(mediaId)?.sha256 === sha256),
   ).length;
+}
+
+/** Tombstones count too, because an edit restores them. */
+function countDraftsWithLostFiles(world: World) {
+  return world.server
+    .listRecords('report')
+    .filter(report => report.status === 'draft' && !hasAllFiles(world, report))
+    .length;
 }
 
 /** The lists include each rental's status, each vehicle's odometer and what is visible. */

@@ -64,6 +64,19 @@ export const REPORT_ACTIONS = {
     world.photos.set(photo.id, photo);
   },
 
+  async removePhoto(context) {
+    const { world, phone, choice } = context;
+    const reportId = await phone.services.drafts.continueDraft(
+      await pickReportId(context, { isSigned: false }),
+    );
+    const { id } = pickItem(
+      (await getDocument(phone, reportId)).photos,
+      choice,
+    );
+    world.discardedPhotoIds.add(id);
+    await phone.services.photos.removePhoto({ kind: 'draft', reportId }, id);
+  },
+
   continueDraft: async context =>
     context.phone.services.drafts.continueDraft(
       await pickReportId(context, { isSigned: false }),

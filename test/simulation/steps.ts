@@ -20,6 +20,7 @@ type ActionName = keyof typeof ACTIONS;
 /** Every other action has weight 1. */
 const ACTION_WEIGHTS: Partial<Record<ActionName, number>> = {
   addPhoto: 6,
+  removePhoto: 3,
   signReport: 3,
   signAndFinaliseReport: 4,
   continueDraft: 2,

@@ -38,7 +38,7 @@ export function createWorld() {
     /** Each report and addendum as it was when its signing succeeded. */
     signedRecords: [] as SignedRecord[],
     photos: new Map<string, Photo>(),
-    /** The photos that a user saw in a draft and then deleted with it. */
+    /** The photos that a user saw in a draft and then removed, or deleted with it. */
     discardedPhotoIds: new Set<string>(),
   };
 }

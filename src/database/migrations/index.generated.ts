@@ -39,5 +39,9 @@ export const RECORD_MIGRATIONS = [
   ],
   [
     "CREATE VIRTUAL TABLE report_search USING fts5(search_text, tokenize = 'trigram case_sensitive 1');"
+  ],
+  [
+    "CREATE TABLE `discarded_media` (\n\t`id` text PRIMARY KEY NOT NULL\n);",
+    "ALTER TABLE `media` ADD `is_local_only` integer DEFAULT false NOT NULL;"
   ]
 ];

@@ -3,7 +3,7 @@ import { and, eq, inArray, isNotNull, lt } from 'drizzle-orm';
 import type { Media } from '../../domain/entities/media';
 import { assertFound } from '../../domain/errors';
 import type { Executor } from '../database';
-import { media } from '../localTables';
+import { discardedMedia, media, syncOps } from '../localTables';
 
 export async function findMedia(
   executor: Executor,
@@ -69,4 +69,46 @@ export async function markLocalMediaPending(
     .update(media)
     .set({ uploadState: 'pending' })
     .where(isNotNull(media.localPath));
+}
+
+export async function selectLocalOnlyMediaIds(
+  executor: Executor,
+  mediaIds: string[],
+): Promise<string[]> {
+  if (mediaIds.length === 0) {
+    return [];
+  }
+  const rows = await executor
+    .select({ id: media.id })
+    .from(media)
+    .where(and(inArray(media.id, mediaIds), eq(media.isLocalOnly, true)));
+  return rows.map(row => row.id);
+}
+
+/** Deletes the file's row and its upload op, and lists its content for deletion. */
+export async function markMediaDiscarded(
+  transaction: Executor,
+  mediaId: string,
+): Promise<void> {
+  await transaction.delete(media).where(eq(media.id, mediaId));
+  await transaction
+    .delete(syncOps)
+    .where(and(eq(syncOps.entity, 'media'), eq(syncOps.entityId, mediaId)));
+  await transaction.insert(discardedMedia).values({ id: mediaId });
+}
+
+export async function listDiscardedMediaIds(
+  executor: Executor,
+): Promise<string[]> {
+  const rows = await executor.select().from(discardedMedia);
+  return rows.map(row => row.id);
+}
+
+export async function deleteDiscardedMediaId(
+  transaction: Executor,
+  mediaId: string,
+): Promise<void> {
+  await transaction
+    .delete(discardedMedia)
+    .where(eq(discardedMedia.id, mediaId));
 }

@@ -16,4 +16,9 @@ export interface Media {
   uploadedAt: string | null;
   /** The report, addendum or branding for which this device created the file. */
   ownerId: string | null;
+  /**
+   * True until the upload is first acknowledged or rejected. Records wait for
+   * that, so until then no other device can hold a reference to the file.
+   */
+  isLocalOnly: boolean;
 }

@@ -69,6 +69,7 @@ export function createMediaService({
         uploadState: 'pending',
         uploadedAt: null,
         ownerId,
+        isLocalOnly: true,
       });
       await enqueueSyncOp(transaction, {
         id: random.createUuid(),
@@ -153,6 +154,7 @@ export function createMediaService({
           sha256,
           byteCount,
           uploadState: 'uploaded',
+          isLocalOnly: false,
         }),
       );
     });

@@ -100,7 +100,11 @@ export function createPhotoVariantService(
     return { thumbnail, stamped };
   }
 
-  return { loadVariant, prepareVariants, loadPdfCopy };
+  function runBetweenRenders(operation: () => Promise<void>): Promise<void> {
+    return renderQueue.runExclusive(operation);
+  }
+
+  return { loadVariant, prepareVariants, loadPdfCopy, runBetweenRenders };
 }
 
 /** The plate can change while a report is a draft, so it is part of the stamped copy's key. */

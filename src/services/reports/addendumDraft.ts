@@ -4,6 +4,7 @@ import {
   writeAddendumDraft,
 } from '../../database/repositories/addendumRepository';
 import type { AddendumDraft } from '../../domain/entities/addendum';
+import { discardRemovedMedia } from '../media/discardMedia';
 import { getSignedReport } from './reportDocumentReader';
 
 const EMPTY_DRAFT: AddendumDraft = {
@@ -28,9 +29,8 @@ export function editAddendumDraft(
   return database.runTransaction(async transaction => {
     await getSignedReport(transaction, reportId);
     const draft = await readAddendumDraft(transaction, reportId);
-    await writeAddendumDraft(transaction, reportId, {
-      ...draft,
-      ...buildChanges(draft),
-    });
+    const next = { ...draft, ...buildChanges(draft) };
+    await writeAddendumDraft(transaction, reportId, next);
+    await discardRemovedMedia(transaction, draft.photos, next.photos);
   });
 }

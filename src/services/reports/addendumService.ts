@@ -24,6 +24,7 @@ import { computeFingerprint } from '../../domain/fingerprint';
 import { getOdometerInForce } from '../../domain/odometer';
 import { sanitiseStrings } from '../../domain/text';
 import type { CaptureService, SignatureInput } from '../media/captureService';
+import { discardRemovedMedia } from '../media/discardMedia';
 import { createRecordWriter } from '../recordWriter';
 import type { ServiceContext } from '../serviceContext';
 import { editAddendumDraft, readAddendumDraft } from './addendumDraft';
@@ -68,9 +69,11 @@ export function createAddendumService(
   }
 
   function discardDraft(reportId: string): Promise<void> {
-    return database.runTransaction(transaction =>
-      deleteAddendumDraft(transaction, reportId),
-    );
+    return database.runTransaction(async transaction => {
+      const { photos } = await readAddendumDraft(transaction, reportId);
+      await deleteAddendumDraft(transaction, reportId);
+      await discardRemovedMedia(transaction, photos, []);
+    });
   }
 
   /** Returns what signing the draft now would record. Throws for a draft that cannot be signed. */

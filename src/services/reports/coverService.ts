@@ -4,6 +4,7 @@ import { getRecord } from '../../database/repositories/recordRepository';
 import type { Photo } from '../../domain/entities/photo';
 import { isDraftReport, type Report } from '../../domain/entities/report';
 import { findCoverPhoto } from '../../domain/zoneStatus';
+import { discardRemovedMedia } from '../media/discardMedia';
 import type { PhotoVariantService } from '../media/photoVariantService';
 import type { MediaService } from '../media/mediaService';
 import { createRecordWriter } from '../recordWriter';
@@ -46,6 +47,8 @@ export function createCoverService(
       const draft = await getRecord(transaction, 'report', reportId);
       if (findPendingCoverPhoto(draft)?.id === photo.id) {
         await saveRecord(transaction, 'report', { ...draft, cover });
+      } else {
+        await discardRemovedMedia(transaction, [cover], []);
       }
     });
   }

@@ -4,12 +4,15 @@ import type { DraftContent, DraftReport } from '../../domain/entities/report';
 import { assertRule, ReportLockedError } from '../../domain/errors';
 import { isEqualJson } from '../../domain/jsonEquality';
 import { findCoverPhoto } from '../../domain/zoneStatus';
+import { discardRemovedMedia } from '../media/discardMedia';
 import { createRecordWriter } from '../recordWriter';
 import type { ServiceContext } from '../serviceContext';
 import { refreshDraft } from './refreshDraft';
 
 /** What is entered on the renter's step does not invalidate the owner's signature. */
 const RENTER_STEP_FIELDS = { language: null, renterComment: null };
+
+type BuildChanges = (content: DraftContent) => Partial<DraftContent>;
 
 export async function getDraft(
   executor: Executor,
@@ -40,31 +43,46 @@ export function createDraftEditor(context: ServiceContext) {
     return refreshDraft(executor, draft);
   }
 
-  /** Applies the fields that `buildChanges` returns, in one transaction. */
-  function editDraft(
+  /** Applies the fields that `buildChanges` returns. */
+  async function applyEdit(
+    transaction: Executor,
     reportId: string,
-    buildChanges: (content: DraftContent) => Partial<DraftContent>,
+    buildChanges: BuildChanges,
   ): Promise<void> {
-    return database.runTransaction(async transaction => {
-      const draft = await getOwnDraft(transaction, reportId);
-      const previous = draft.draftContent;
-      const next = { ...previous, ...buildChanges(previous) };
-      if (isEqualJson(previous, next)) {
-        return;
-      }
-      const keepsSignature = isEqualJson(
-        { ...previous, ...RENTER_STEP_FIELDS },
-        { ...next, ...RENTER_STEP_FIELDS },
-      );
-      const keepsCover =
-        findCoverPhoto(previous)?.id === findCoverPhoto(next)?.id;
-      await saveRecord(transaction, 'report', {
-        ...draft,
-        cover: keepsCover ? draft.cover : null,
-        draftContent: keepsSignature ? next : { ...next, ownerSignature: null },
-      });
+    const draft = await getOwnDraft(transaction, reportId);
+    const previous = draft.draftContent;
+    const next = { ...previous, ...buildChanges(previous) };
+    if (isEqualJson(previous, next)) {
+      return;
+    }
+    const keepsSignature = isEqualJson(
+      { ...previous, ...RENTER_STEP_FIELDS },
+      { ...next, ...RENTER_STEP_FIELDS },
+    );
+    const keepsCover =
+      findCoverPhoto(previous)?.id === findCoverPhoto(next)?.id;
+    const cover = keepsCover ? draft.cover : null;
+    await saveRecord(transaction, 'report', {
+      ...draft,
+      cover,
+      draftContent: keepsSignature ? next : { ...next, ownerSignature: null },
     });
+    await discardRemovedMedia(
+      transaction,
+      [draft.cover, ...previous.photos],
+      [cover, ...next.photos],
+    );
   }
 
-  return { getOwnDraft, editDraft };
+  /** Runs `applyEdit` in its own transaction. */
+  function editDraft(
+    reportId: string,
+    buildChanges: BuildChanges,
+  ): Promise<void> {
+    return database.runTransaction(transaction =>
+      applyEdit(transaction, reportId, buildChanges),
+    );
+  }
+
+  return { getOwnDraft, applyEdit, editDraft };
 }

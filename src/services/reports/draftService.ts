@@ -1,5 +1,6 @@
 import type { Executor } from '../../database/database';
 import { listAddendaSince } from '../../database/repositories/addendumRepository';
+import { selectLocalOnlyMediaIds } from '../../database/repositories/mediaRepository';
 import { getRecord } from '../../database/repositories/recordRepository';
 import {
   findLatestSignedReport,
@@ -34,7 +35,7 @@ export function createDraftService(context: ServiceContext) {
   const { database, deviceId } = context;
   const { clock, locationProvider, random } = context.adapters;
   const { saveRecord, deleteRecord } = createRecordWriter(context);
-  const { editDraft } = createDraftEditor(context);
+  const { applyEdit, editDraft } = createDraftEditor(context);
   const locationRequests = new Map<string, Promise<void>>();
 
   /** Returns the id of an editable draft, reusing the rental's draft of that `type` if it has one. */
@@ -64,9 +65,30 @@ export function createDraftService(context: ServiceContext) {
   }
 
   function deleteDraft(reportId: string): Promise<void> {
-    return database.runTransaction(transaction =>
-      deleteRecord(transaction, 'report', reportId),
+    return database.runTransaction(async transaction => {
+      await removeLocalOnlyPhotos(
+        transaction,
+        await getDraft(transaction, reportId),
+      );
+      await deleteRecord(transaction, 'report', reportId);
+    });
+  }
+
+  /** A later edit restores a tombstone, so it must not refer to a discarded file. */
+  async function removeLocalOnlyPhotos(
+    transaction: Executor,
+    { id, authorDeviceId, draftContent }: DraftReport,
+  ): Promise<void> {
+    if (authorDeviceId !== deviceId) {
+      return;
+    }
+    const mediaIds = await selectLocalOnlyMediaIds(
+      transaction,
+      draftContent.photos.map(photo => photo.mediaId),
     );
+    await applyEdit(transaction, id, ({ photos }) => ({
+      photos: photos.filter(photo => !mediaIds.includes(photo.mediaId)),
+    }));
   }
 
   /** Returns those of `reportIds` that are neither signed nor deleted. */

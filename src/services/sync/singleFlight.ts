@@ -1,4 +1,4 @@
-interface SingleFlight {
+export interface SingleFlight {
   /** Starts the task, or repeats it once after the current run. */
   requestRun(): void;
   isRunning(): boolean;

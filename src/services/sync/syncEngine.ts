@@ -1,6 +1,7 @@
 import type { Unsubscribe } from '../../interfaces/Clock';
 import type { Services } from '../createServices';
 import { createHintSocket } from './hintSocket';
+import { createMediaPurge } from './mediaPurge';
 import { createOfflinePreparation } from './offlinePreparation';
 import { createSingleFlight } from './singleFlight';
 import type { SyncContext } from './syncContext';
@@ -20,7 +21,14 @@ export function createSyncEngine(context: SyncContext, services: Services) {
   const hintSocket = createHintSocket(context, scheduler.requestRun);
   const statusRefresh = createSingleFlight(refreshStatus);
   const pdfResumption = createSingleFlight(services.pdfs.buildPendingPdfs);
-  const tasks = [scheduler, preparation, statusRefresh, pdfResumption];
+  const mediaPurge = createMediaPurge(context, services);
+  const tasks = [
+    scheduler,
+    preparation,
+    statusRefresh,
+    pdfResumption,
+    mediaPurge,
+  ];
   let subscriptions: Unsubscribe[] = [];
 
   async function refreshStatus(): Promise<void> {
@@ -58,8 +66,10 @@ export function createSyncEngine(context: SyncContext, services: Services) {
 
   function startSync(): void {
     pdfResumption.requestRun();
+    mediaPurge.requestRun();
     subscriptions = [
       database.subscribeToCommits(statusRefresh.requestRun),
+      database.subscribeToCommits(mediaPurge.requestRun),
       database.subscribeToCommits(scheduler.handleCommit),
       adapters.device.subscribeToForeground(handleForegroundChange),
       // The monitor's first report starts the first loop.

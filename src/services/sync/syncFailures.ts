@@ -99,6 +99,10 @@ async function writeFailure(
   const failedOp = applyFailure(op, failure, adapters.clock.getTimeMs());
   await updateSyncOp(transaction, failedOp);
   if (op.entity === 'media' && failedOp.state !== 'pending') {
-    await updateMedia(transaction, op.entityId, { uploadState: 'failed' });
+    await updateMedia(transaction, op.entityId, {
+      uploadState: 'failed',
+      // Its record is now pushed without it.
+      ...(failedOp.state === 'rejected' && { isLocalOnly: false }),
+    });
   }
 }

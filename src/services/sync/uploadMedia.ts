@@ -1,6 +1,6 @@
 import { buildMediaKey } from '../../database/mediaStore';
 import {
-  getMedia,
+  findMedia,
   updateMedia,
 } from '../../database/repositories/mediaRepository';
 import {
@@ -47,9 +47,13 @@ export async function uploadDueMedia(context: SyncContext): Promise<void> {
 async function uploadFile(context: SyncContext, op: SyncOp): Promise<void> {
   const { api, database, mediaStore, status } = context;
   const mediaId = op.entityId;
-  const media = await database.runQuery(executor =>
-    getMedia(executor, mediaId),
-  );
+  const findQueuedMedia = (): Promise<Media | null> =>
+    database.runQuery(executor => findMedia(executor, mediaId));
+  // The user can discard the file at any time after `op` was listed.
+  const media = await findQueuedMedia();
+  if (!media) {
+    return;
+  }
   const reference = { mediaId, sha256: media.sha256 };
 
   assertCanSendRequests(context);
@@ -57,6 +61,9 @@ async function uploadFile(context: SyncContext, op: SyncOp): Promise<void> {
     return acknowledgeUpload(context, op, media.remoteKey);
   }
   const content = await mediaStore.readContent(buildMediaKey(mediaId));
+  if (!(await findQueuedMedia())) {
+    return;
+  }
   if (!content) {
     return database.runTransaction(transaction =>
       rejectOp(context, transaction, op, 'fileMissing'),
@@ -86,6 +93,7 @@ function acknowledgeUpload(
       remoteKey,
       uploadState: 'uploaded',
       uploadedAt: toTimestamp(getServerTimeMs(context)),
+      isLocalOnly: false,
     });
     await deleteSyncOp(transaction, op.id);
   });

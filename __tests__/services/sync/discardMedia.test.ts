@@ -63,6 +63,17 @@ async function isStored({ mediaId }: Photo, variant?: string) {
   );
 }
 
+/** Also delays the deletion of content, which waits for the current render. */
+function delayRenders() {
+  const { imageProcessor } = phone.adapters;
+  const { renderVariants } = imageProcessor;
+  let releaseRender = () => {};
+  const release = new Promise<void>(resolve => (releaseRender = resolve));
+  imageProcessor.renderVariants = (...parameters) =>
+    release.then(() => renderVariants(...parameters));
+  return releaseRender;
+}
+
 describe.each([
   ['removed from its draft', removePhoto],
   ['deleted with its draft', () => phone.services.drafts.deleteDraft(reportId)],
@@ -277,9 +288,14 @@ describe('a removal while the sync loop runs', () => {
     await phone.syncNow();
     const releaseRequest = server.delayRequests({ route: 'HEAD /media' });
     await startSync(phone);
+    const releaseRender = delayRenders();
+    await addZonePhoto(phone, reportId, 'Rear');
+    await flushMicrotasks();
 
     await removePhoto(photo);
     releaseRequest();
+    await flushMicrotasks();
+    releaseRender();
 
     expect(await syncAndListUploads()).not.toContain(photo.mediaId);
   });
@@ -287,12 +303,7 @@ describe('a removal while the sync loop runs', () => {
 
 describe('a removal while the photo’s copies are rendered', () => {
   async function removeDuringRender() {
-    const { imageProcessor } = phone.adapters;
-    const { renderVariants } = imageProcessor;
-    let releaseRender = () => {};
-    const release = new Promise<void>(resolve => (releaseRender = resolve));
-    imageProcessor.renderVariants = (...parameters) =>
-      release.then(() => renderVariants(...parameters));
+    const releaseRender = delayRenders();
     const photo = await addZonePhoto(phone, reportId, 'Rear');
     await flushMicrotasks();
     await removePhoto(photo);
@@ -316,6 +327,8 @@ describe('a removal while the photo’s copies are rendered', () => {
 });
 
 it('frees the storage at the next launch when the app is killed after the removal', async () => {
+  await phone.setConnected(false);
+  delayRenders();
   const photo = await addPhoto();
   await removePhoto(photo);
 

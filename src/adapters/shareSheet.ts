@@ -2,6 +2,7 @@ import type { AndroidApi } from 'react-native-blob-util';
 import type Share from 'react-native-share';
 import type { ShareOptions, Social } from 'react-native-share';
 
+import { PDF_MIME } from '../domain/entities/media';
 import type { Mail, SharedFile, ShareSheet } from '../interfaces/ShareSheet';
 import { toFileUrl } from './fileUrl';
 import type { OperatingSystem } from './operatingSystem';
@@ -11,8 +12,6 @@ interface ShareLibraries {
   emailTarget: Social.Email;
   androidIntents: Pick<AndroidApi, 'actionViewIntent'>;
 }
-
-const PDF_MIME = 'application/pdf';
 
 export function createShareSheet(
   { share, emailTarget, androidIntents }: ShareLibraries,

@@ -1,5 +1,5 @@
 import type { Addendum } from './entities/addendum';
-import type { Media } from './entities/media';
+import { PDF_MIME, type Media } from './entities/media';
 import type { SyncFailureReason } from './entities/syncOp';
 import type { Photo } from './entities/photo';
 import type { Entity } from './entities/records';
@@ -45,7 +45,7 @@ type FileDescription = Pick<SyncSubject, 'kind' | 'name'>;
 
 /** Describes a file that no record refers to, such as a photo of an unsigned addendum. */
 export function describeUnreferencedFile({ mime }: Media): FileDescription {
-  return { kind: mime === 'application/pdf' ? 'pdf' : 'photo', name: null };
+  return { kind: mime === PDF_MIME ? 'pdf' : 'photo', name: null };
 }
 
 export function describeFile(

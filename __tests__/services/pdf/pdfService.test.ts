@@ -6,6 +6,7 @@ import {
   readPdfText,
   signReport,
 } from '../../../test/scenarios';
+import { getReportRecord } from '../../../test/syncScenarios';
 
 let phone, target;
 
@@ -17,15 +18,11 @@ beforeEach(async () => {
   await signReport(phone, target.id);
 });
 
-async function getReport() {
-  return (await phone.services.reports.getReport(target.id)).report;
-}
-
 describe('building', () => {
   it('finalises a signed report offline', async () => {
     await phone.services.pdfs.buildPdf(target);
 
-    expect((await getReport()).status).toBe('finalised');
+    expect((await getReportRecord(phone, target.id)).status).toBe('finalised');
   });
 
   it('never rebuilds a stored PDF', async () => {
@@ -44,14 +41,14 @@ describe('building', () => {
       'renderer timeout',
     );
 
-    expect((await getReport()).status).toBe('signed');
+    expect((await getReportRecord(phone, target.id)).status).toBe('signed');
   });
 
   it('resumes at the next launch', async () => {
     await phone.relaunch();
     await phone.waitUntilIdle();
 
-    expect((await getReport()).status).toBe('finalised');
+    expect((await getReportRecord(phone, target.id)).status).toBe('finalised');
   });
 });
 

@@ -11,6 +11,7 @@ import {
   prepareDraft,
   signReport,
 } from '../../../test/scenarios';
+import { getReportRecord } from '../../../test/syncScenarios';
 
 let phone, services, rentalId, vehicleId, renterId, reportId;
 
@@ -20,10 +21,6 @@ beforeEach(async () => {
   ({ rentalId, vehicleId, renterId } = await addRental(phone));
   reportId = await prepareDraft(phone, rentalId);
 });
-
-async function getReport(id = reportId) {
-  return (await services.reports.getReport(id)).report;
-}
 
 describe('before the owner signs', () => {
   it('refuses while a zone has no photo', async () => {
@@ -59,7 +56,7 @@ describe('after the owner signs', () => {
   );
 
   it('is still a draft', async () => {
-    expect((await getReport()).status).toBe('draft');
+    expect((await getReportRecord(phone, reportId)).status).toBe('draft');
   });
 
   it('clears the signature on an edit', async () => {
@@ -95,7 +92,7 @@ describe('after both sign', () => {
   beforeEach(() => signReport(phone, reportId));
 
   it('has the fingerprint of its stored content', async () => {
-    const report = await getReport();
+    const report = await getReportRecord(phone, reportId);
 
     expect(report).toMatchObject({
       status: 'signed',

@@ -5,9 +5,24 @@ import {
   type Report,
   type SignedReport,
 } from '../../domain/entities/report';
+import { assertRule } from '../../domain/errors';
 import type { ReportSummary } from '../../domain/summaries';
 import type { Executor } from '../database';
 import { reports } from '../recordTables';
+import { getRecord } from './recordRepository';
+
+export async function getSignedReport(
+  executor: Executor,
+  reportId: string,
+): Promise<SignedReport> {
+  const report = await getRecord(executor, 'report', reportId);
+  assertRule(
+    isSignedReport(report),
+    'reportNotSigned',
+    `report ${reportId} is a draft`,
+  );
+  return report;
+}
 
 /** Lists a rental's drafts, then its signed reports in signing order. */
 export async function listRentalReports(

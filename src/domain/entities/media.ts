@@ -1,3 +1,5 @@
+export const PDF_MIME = 'application/pdf';
+
 /** File content with its MIME type. Every consumer on the phone accepts base64. */
 export interface MediaContent {
   mime: string;

@@ -2,10 +2,10 @@ import { getRecord } from '../../database/repositories/recordRepository';
 import type { Language } from '../../domain/entities/fields';
 import type { SignedRecord } from '../../domain/entities/records';
 import { assertRule } from '../../domain/errors';
-import { buildFileName } from '../../domain/fileName';
+import { buildFileName, listRecordNameParts } from '../../domain/fileName';
 import { toDataUri } from '../../domain/mediaReferences';
 import { getLegalTexts } from '../../domain/reportDocument';
-import { toLocalDate, toTimestamp } from '../../domain/time';
+import { toTimestamp } from '../../domain/time';
 import type { PdfDocument } from '../../pdf/pdfDocument';
 import { buildQrLabelPdf } from '../../pdf/qrLabelPdf';
 import { buildSamplePdf } from '../../pdf/samplePdf';
@@ -62,14 +62,13 @@ export function createPdfFileService(
   }
 
   function listNameParts(record: SignedRecord, { kind }: PdfTarget): string[] {
-    const { language, vehicle, signedAt, utcOffsetMinutes } =
-      record.signedContent;
+    const { language } = record.signedContent;
     const recordKind = 'type' in record ? record.type : 'addendum';
     const title = texts.getDocumentTitle(
       kind === 'differential' ? kind : recordKind,
       language,
     );
-    return [title, vehicle.plate, toLocalDate(signedAt, utcOffsetMinutes)];
+    return [title, ...listRecordNameParts(record)];
   }
 
   async function writeSample(

@@ -1,7 +1,11 @@
 import { Mutex } from 'async-mutex';
 
 import { listAddendaNeedingPdf } from '../../database/repositories/addendumRepository';
-import { listReportsNeedingPdf } from '../../database/repositories/reportRepository';
+import {
+  getSignedReport,
+  listReportsNeedingPdf,
+} from '../../database/repositories/reportRepository';
+import { PDF_MIME } from '../../domain/entities/media';
 import type { SignedRecord } from '../../domain/entities/records';
 import type { SignedReport } from '../../domain/entities/report';
 import { assertFound } from '../../domain/errors';
@@ -15,7 +19,6 @@ import { buildReportPdf } from '../../pdf/reportPdf';
 import type { PhotoVariantService } from '../media/photoVariantService';
 import type { MediaService } from '../media/mediaService';
 import { createRecordWriter } from '../recordWriter';
-import { getSignedReport } from '../reports/reportDocumentReader';
 import type { ServiceContext } from '../serviceContext';
 import { consumeFile } from '../temporaryFiles';
 import {
@@ -28,7 +31,6 @@ import {
   getTargetEntity,
   getTargetRecord,
   listPdfTargets,
-  PDF_MIME,
   type PdfTarget,
 } from './pdfTarget';
 

@@ -1,9 +1,7 @@
 import type { Executor } from '../../database/database';
 import { getRecord } from '../../database/repositories/recordRepository';
+import { getSignedReport } from '../../database/repositories/reportRepository';
 import type { SignedRecord } from '../../domain/entities/records';
-import { getSignedReport } from '../reports/reportDocumentReader';
-
-export const PDF_MIME = 'application/pdf';
 
 /** Names one PDF. A differential belongs to its check-out, so `id` is that report's. */
 export interface PdfTarget {

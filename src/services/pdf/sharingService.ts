@@ -1,4 +1,5 @@
 import { findRecord } from '../../database/repositories/recordRepository';
+import { PDF_MIME } from '../../domain/entities/media';
 import { assertRule } from '../../domain/errors';
 import { emailField } from '../../domain/forms/formFields';
 import { toTimestamp } from '../../domain/time';
@@ -12,7 +13,6 @@ import {
   getTargetEntity,
   getTargetRecord,
   listPdfTargets,
-  PDF_MIME,
   type PdfTarget,
 } from './pdfTarget';
 

@@ -3,9 +3,9 @@ import {
   findAddendumDraft,
   writeAddendumDraft,
 } from '../../database/repositories/addendumRepository';
+import { getSignedReport } from '../../database/repositories/reportRepository';
 import type { AddendumDraft } from '../../domain/entities/addendum';
 import { discardRemovedMedia } from '../media/discardMedia';
-import { getSignedReport } from './reportDocumentReader';
 
 const EMPTY_DRAFT: AddendumDraft = {
   text: '',

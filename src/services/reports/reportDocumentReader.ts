@@ -1,33 +1,19 @@
 import type { Executor } from '../../database/database';
 import { listAddenda } from '../../database/repositories/addendumRepository';
 import { getRecord } from '../../database/repositories/recordRepository';
+import { getSignedReport } from '../../database/repositories/reportRepository';
 import {
   isSignedReport,
   type DraftReport,
   type Report,
   type ReportDocument,
-  type SignedReport,
 } from '../../domain/entities/report';
-import { assertRule } from '../../domain/errors';
 import { buildCheckinBaseline } from '../../domain/odometer';
 import { assembleDraftDocument } from '../../domain/reportDocument';
 import type { Texts } from '../../interfaces/Texts';
 import { readBranding } from '../brandingService';
 import { hasOwnerSignedFigures } from './ownerSignedFigures';
 import { refreshDraft } from './refreshDraft';
-
-export async function getSignedReport(
-  executor: Executor,
-  reportId: string,
-): Promise<SignedReport> {
-  const report = await getRecord(executor, 'report', reportId);
-  assertRule(
-    isSignedReport(report),
-    'reportNotSigned',
-    `report ${reportId} is a draft`,
-  );
-  return report;
-}
 
 /** Returns the plate that the report's photos are stamped with. */
 export async function readPlate(

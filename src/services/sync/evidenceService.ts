@@ -3,10 +3,9 @@ import { listSignedRentalRecords } from '../../database/repositories/evidenceRep
 import { listSyncOpsByEntityId } from '../../database/repositories/syncOpRepository';
 import type { SignedRecord } from '../../domain/entities/records';
 import { assertRule } from '../../domain/errors';
-import { buildFileName } from '../../domain/fileName';
+import { buildFileName, listRecordNameParts } from '../../domain/fileName';
 import { listMediaIds } from '../../domain/mediaReferences';
 import { isUnrecoverableFile } from '../../domain/syncRetry';
-import { toLocalDate } from '../../domain/time';
 import { throwRequestError } from '../requestErrors';
 import {
   deleteTemporaryFile,
@@ -42,11 +41,10 @@ export function createEvidenceService(
     await shareSheet.shareFiles([{ path, mime: 'application/zip' }]);
   }
 
-  function buildArchiveName({ signedContent }: SignedRecord): string {
-    const { language, vehicle, signedAt, utcOffsetMinutes } = signedContent;
+  function buildArchiveName(record: SignedRecord): string {
+    const { language } = record.signedContent;
     const title = texts.getDocumentTitle('evidence', language);
-    const date = toLocalDate(signedAt, utcOffsetMinutes);
-    return buildFileName([title, vehicle.plate, date], 'zip');
+    return buildFileName([title, ...listRecordNameParts(record)], 'zip');
   }
 
   return { shareEvidence };

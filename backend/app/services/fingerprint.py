@@ -12,16 +12,22 @@ from app.schemas.base import JsonObject
 # RFC 8785 writes `1.0` as `1`, and starts to use an exponent at other magnitudes than orjson.
 # Pydantic's regex engine searches a report for these five times faster than `re`.
 NON_CANONICAL_NUMBER = SchemaValidator(core_schema.str_schema(pattern=r"(\.0|e[-+][0-9]+)[,\]}]"))
-# A key with a character from U+E000 to U+FFFF, which UTF-16 sorts after emoji.
-NON_CANONICAL_KEY = re.compile(rb'[\xee\xef](?:[^"\\\xee\xef]|\\.)*+":')
+# A key with a character from U+E000 to U+FFFF, which UTF-16 sorts after emoji. There is one
+# pattern for each lead byte, because `re` is fast only with a literal prefix.
+NON_CANONICAL_KEYS = {
+    b"\xee": re.compile(rb'\xee(?:[^"\\\xee]|\\.)*+":'),
+    b"\xef": re.compile(rb'\xef(?:[^"\\\xef]|\\.)*+":'),
+}
 
 
 def is_canonical(sorted_json: bytes) -> bool:
     """Tell whether sorted orjson output is RFC 8785. A match inside a string only costs time."""
     if NON_CANONICAL_NUMBER.isinstance_python(sorted_json):
         return False
-    has_lead_byte = b"\xee" in sorted_json or b"\xef" in sorted_json
-    return not (has_lead_byte and NON_CANONICAL_KEY.search(sorted_json))
+    return not any(
+        lead_byte in sorted_json and pattern.search(sorted_json)
+        for lead_byte, pattern in NON_CANONICAL_KEYS.items()
+    )
 
 
 def canonicalise_json(content: JsonObject) -> bytes:

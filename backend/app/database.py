@@ -1,6 +1,7 @@
 import asyncio
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager, suppress
+from typing import Any
 
 import orjson
 import psycopg
@@ -12,6 +13,14 @@ from app.settings import DatabaseSettings
 POOL_SIZE = 10
 
 
+class BinaryCursor(psycopg.AsyncCursor[Any]):
+    """Requests results in binary format. In text format, bytes would arrive as hexadecimal."""
+
+    def __init__(self, connection: psycopg.AsyncConnection[Any], **options: Any) -> None:
+        super().__init__(connection, **options)
+        self.format = psycopg.pq.Format.BINARY
+
+
 @asynccontextmanager
 async def open_database(
     settings: DatabaseSettings,
@@ -20,6 +29,7 @@ async def open_database(
         settings.sqlalchemy_url,
         pool_size=POOL_SIZE,
         max_overflow=0,
+        connect_args={"cursor_factory": BinaryCursor},
         hide_parameters=True,
         json_serializer=orjson.dumps,
     )

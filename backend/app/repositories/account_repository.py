@@ -1,4 +1,5 @@
 from datetime import datetime
+from typing import NamedTuple
 from uuid import UUID, uuid4
 
 from sqlalchemy import delete, exists, select
@@ -6,9 +7,16 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.models import Account, DeletedAccount
+from app.repositories.server_state_repository import SELECT_EPOCH
 from app.repositories.statements import OWNER_ID, execute_statement
 
 SELECT_LAST_CURSOR = select(Account.last_cursor).where(Account.id == OWNER_ID)
+SELECT_SYNC_POSITION = SELECT_LAST_CURSOR.add_columns(SELECT_EPOCH.scalar_subquery())
+
+
+class SyncPosition(NamedTuple):
+    last_cursor: datetime
+    epoch: UUID
 
 
 async def get_or_create_account(session: AsyncSession, email: str) -> Account:
@@ -26,8 +34,9 @@ async def find_email(session: AsyncSession, account_id: UUID) -> str | None:
     return await session.scalar(select(Account.email).where(Account.id == account_id))
 
 
-async def find_last_cursor(session: AsyncSession, account_id: UUID) -> datetime | None:
-    return (await execute_statement(session, SELECT_LAST_CURSOR, owner_id=account_id)).scalar()
+async def find_sync_position(session: AsyncSession, account_id: UUID) -> SyncPosition | None:
+    row = (await execute_statement(session, SELECT_SYNC_POSITION, owner_id=account_id)).first()
+    return SyncPosition(*row) if row else None
 
 
 async def delete_account(session: AsyncSession, account_id: UUID) -> None:

@@ -1,8 +1,8 @@
 from datetime import datetime
-from typing import NamedTuple
+from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Executable, bindparam, func, select
+from sqlalchemy import Executable, FromClause, Select, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.models import Record
@@ -15,29 +15,39 @@ class StoredRecord(NamedTuple):
 
     id: UUID
     entity: Entity
-    payload: str
+    payload: bytes
     server_updated_at: datetime
     received_at: datetime | None
 
 
-SELECT_RECORDS = select(*Record.__table__.c[StoredRecord._fields]).where(
-    Record.account_id == OWNER_ID
-)
+def select_stored_records(source: FromClause) -> Select[*tuple[Any, ...]]:
+    return select(
+        source.c.id,
+        source.c.entity,
+        # As text, one accented letter would make Python transcode the whole payload twice.
+        func.convert_to(source.c.payload, "UTF8").label("payload"),
+        source.c.server_updated_at,
+        source.c.received_at,
+    )
+
+
+SELECT_RECORDS = select_stored_records(Record.__table__).where(Record.account_id == OWNER_ID)
 
 PAGE_CANDIDATES = (
-    SELECT_RECORDS.add_columns(
+    select(
+        Record.__table__,
         func.sum(func.octet_length(Record.payload))
         .over(order_by=Record.server_updated_at)
         .label("cumulative_bytes"),
         func.row_number().over(order_by=Record.server_updated_at).label("row_number"),
     )
-    .where(Record.server_updated_at > bindparam("cursor"))
+    .where(Record.account_id == OWNER_ID, Record.server_updated_at > bindparam("cursor"))
     .order_by(Record.server_updated_at)
     .limit(bindparam("max_count"))
     .subquery()
 )
 SELECT_PAGE = (
-    select(*PAGE_CANDIDATES.c[StoredRecord._fields])
+    select_stored_records(PAGE_CANDIDATES)
     .where(
         (PAGE_CANDIDATES.c.cumulative_bytes <= bindparam("max_bytes"))
         | (PAGE_CANDIDATES.c.row_number == 1)

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from app.database import begin_transaction
 from app.errors import AccountDeletedError
 from app.models.account import INITIAL_CURSOR
-from app.repositories import account_repository, record_repository, server_state_repository
+from app.repositories import account_repository, record_repository
 from app.schemas.sync import Change, PullResponse
 
 MAX_PAGE_RECORD_COUNT = 200
@@ -20,10 +20,9 @@ async def list_changes(
     cursor = since or INITIAL_CURSOR
     async with begin_transaction(session):
         await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-        last_cursor = await account_repository.find_last_cursor(session, account_id)
-        if last_cursor is None:
+        position = await account_repository.find_sync_position(session, account_id)
+        if position is None:
             raise AccountDeletedError
-        epoch = await server_state_repository.get_epoch(session)
         records = await record_repository.list_records_after(
             session, account_id, cursor, MAX_PAGE_RECORD_COUNT, MAX_PAGE_BYTES
         )
@@ -40,8 +39,8 @@ async def list_changes(
             for record in records
         ],
         nextCursor=next_cursor,
-        hasMore=next_cursor < last_cursor,
+        hasMore=next_cursor < position.last_cursor,
         totalCount=total_count,
-        epoch=str(epoch),
+        epoch=str(position.epoch),
         serverTime=datetime.now(UTC),
     )

@@ -1,4 +1,4 @@
-import { useImperativeHandle, type Ref } from 'react';
+import { useEffect, useImperativeHandle, type Ref } from 'react';
 
 type Props = Record<string, unknown>;
 
@@ -15,7 +15,12 @@ export function createFakeVisionCamera({
   takeSnapshot,
 }: FakeVisionCameraOptions = {}) {
   const torchModes: string[] = [];
-  const state = { cameraProps: {}, outputOptions: {}, torchModes };
+  const state = {
+    cameraProps: {},
+    outputOptions: {},
+    torchModes,
+    hasBoundSession: false,
+  };
   const handle = {
     preview: { takeSnapshot },
     controller: {
@@ -27,6 +32,13 @@ export function createFakeVisionCamera({
   function Camera({ ref, ...props }: Props & { ref: Ref<typeof handle> }) {
     state.cameraProps = props;
     useImperativeHandle(ref, () => handle);
+    // As on Android, closing one session unbinds every session.
+    useEffect(() => {
+      state.hasBoundSession = true;
+      return () => {
+        state.hasBoundSession = false;
+      };
+    }, []);
     return null;
   }
 

@@ -1,4 +1,4 @@
-import { act, render } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 
 import { createCamera } from '../../../src/adapters/camera/camera';
@@ -13,6 +13,8 @@ function renderCameraView({ hasTorch, capturePhotoToFile, ...props } = {}) {
   render(<CameraView isActive onReady={() => {}} {...props} />);
   return state;
 }
+
+afterEach(() => jest.useRealTimers());
 
 describe('permission', () => {
   it.each([
@@ -94,6 +96,27 @@ describe('CameraView', () => {
   );
 });
 
+it.each(['CameraView', 'QrScannerView'])(
+  'binds the Android camera again after a %s above it unmounts',
+  viewName => {
+    const { library, state } = createFakeVisionCamera();
+    const camera = createCamera(library, 'android');
+    const UpperView = camera[viewName];
+    const createScreens = hasUpperView => (
+      <>
+        <camera.CameraView isActive={!hasUpperView} />
+        {hasUpperView && <UpperView isActive />}
+      </>
+    );
+    render(createScreens(false));
+    screen.rerender(createScreens(true));
+
+    screen.rerender(createScreens(false));
+
+    expect(state.hasBoundSession).toBe(true);
+  },
+);
+
 describe('the torch', () => {
   it('is not requested before the session starts', () => {
     expect(renderCameraView({ isTorchOn: true }).torchModes).toEqual([]);
@@ -101,6 +124,14 @@ describe('the torch', () => {
 
   it('is not requested from a camera without one', () => {
     const state = renderCameraView({ isTorchOn: true, hasTorch: false });
+
+    act(() => state.cameraProps.onStarted());
+
+    expect(state.torchModes).toEqual([]);
+  });
+
+  it('is not requested by an inactive view when another view starts the camera', () => {
+    const state = renderCameraView({ isTorchOn: true, isActive: false });
 
     act(() => state.cameraProps.onStarted());
 

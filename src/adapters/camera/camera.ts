@@ -3,6 +3,7 @@ import type { PermissionStatus } from 'react-native-vision-camera';
 import type { Camera, CameraPermission } from '../../interfaces/Camera';
 import type { OperatingSystem } from '../operatingSystem';
 import { createAndroidQrScannerView } from './androidQrScannerView';
+import { addSessionRecovery } from './androidSessionRecovery';
 import type { CameraLibrary } from './CameraLibrary';
 import { createCameraView } from './cameraView';
 import { createIosQrScannerView } from './iosQrScannerView';
@@ -22,11 +23,7 @@ export function createCamera(
   const { VisionCamera } = library;
 
   return {
-    CameraView: createCameraView(library),
-    QrScannerView:
-      operatingSystem === 'ios'
-        ? createIosQrScannerView(library)
-        : createAndroidQrScannerView(library),
+    ...createViewfinders(library, operatingSystem),
     frameOrientation: 'portrait',
     getPermission: async () => PERMISSIONS[VisionCamera.cameraPermissionStatus],
     async requestPermission() {
@@ -34,4 +31,17 @@ export function createCamera(
       return isGranted ? 'granted' : 'denied';
     },
   };
+}
+
+function createViewfinders(
+  library: CameraLibrary,
+  operatingSystem: OperatingSystem,
+): Pick<Camera, 'CameraView' | 'QrScannerView'> {
+  const CameraView = createCameraView(library);
+  return operatingSystem === 'ios'
+    ? { CameraView, QrScannerView: createIosQrScannerView(library) }
+    : {
+        CameraView: addSessionRecovery(CameraView),
+        QrScannerView: addSessionRecovery(createAndroidQrScannerView(library)),
+      };
 }

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState, type RefObject } from 'react';
 import { StyleSheet } from 'react-native';
 import type { CameraRef, CameraViewProps } from 'react-native-vision-camera';
 
-import type { QrScannerViewProps } from '../../interfaces/Camera';
+import type { ViewfinderProps } from '../../interfaces/Camera';
 
 interface Viewfinder {
   cameraRef: RefObject<CameraRef | null>;
@@ -15,9 +15,11 @@ export function useViewfinder({
   isTorchOn,
   onReady,
   onError,
-}: Omit<QrScannerViewProps, 'onScan'>): Viewfinder {
+}: ViewfinderProps): Viewfinder {
   const cameraRef = useRef<CameraRef>(null);
-  const [isRunning, setIsRunning] = useState(false);
+  const [isCameraOpen, setIsCameraOpen] = useState(false);
+  // Android also calls `onStarted` when another session opens the same camera.
+  const isRunning = isActive && isCameraOpen;
 
   // Android rejects a torch request that precedes the session or is superseded.
   // The `torchMode` prop would report that rejection as a camera failure.
@@ -29,7 +31,7 @@ export function useViewfinder({
   }, [isRunning, isTorchOn]);
 
   function handleStarted(): void {
-    setIsRunning(true);
+    setIsCameraOpen(true);
     onReady({
       hasTorch: cameraRef.current?.controller?.device.hasTorch ?? false,
     });
@@ -44,7 +46,7 @@ export function useViewfinder({
       isActive,
       enableNativeTapToFocusGesture: true,
       onStarted: handleStarted,
-      onStopped: () => setIsRunning(false),
+      onStopped: () => setIsCameraOpen(false),
       onError,
       style: StyleSheet.absoluteFill,
     },

@@ -1,26 +1,33 @@
 import { createGallery } from '../../src/adapters/gallery';
 
 function pickImages(response) {
-  return createGallery(async () => response).pickImages(5);
+  return createGallery(async () => response, 'ios').pickImages(5);
 }
 
-async function getPickerOptions(maxCount) {
+async function getPickerOptions(operatingSystem, maxCount = 1) {
   const launchImageLibrary = jest.fn(async () => ({ assets: [] }));
-  await createGallery(launchImageLibrary).pickImages(maxCount);
+  await createGallery(launchImageLibrary, operatingSystem).pickImages(maxCount);
   return launchImageLibrary.mock.lastCall[0];
 }
 
 it('limits the selection to maxCount photos', async () => {
-  expect(await getPickerOptions(3)).toMatchObject({
+  expect(await getPickerOptions('ios', 3)).toMatchObject({
     mediaType: 'photo',
     selectionLimit: 3,
   });
 });
 
 it('asks iOS for a format other than HEIC', async () => {
-  expect(await getPickerOptions(1)).toMatchObject({
+  expect(await getPickerOptions('ios')).toMatchObject({
     assetRepresentationMode: 'compatible',
     quality: 0.9,
+  });
+});
+
+it('asks Android to convert HEIC without recompressing other formats', async () => {
+  expect(await getPickerOptions('android')).toMatchObject({
+    assetRepresentationMode: 'compatible',
+    quality: 1,
   });
 });
 

@@ -64,7 +64,7 @@ export function createNativeAdapters(): Adapters {
       readFontBase64(fileSystem, operatingSystem, STAMP_FONT_FILE_NAME),
     ),
     camera: createCamera(visionCamera, operatingSystem),
-    gallery: createGallery(launchImageLibrary),
+    gallery: createGallery(launchImageLibrary, operatingSystem),
     SignaturePad: createSignaturePad(SignatureCanvas),
     pdfRenderer: createPdfRenderer(generatePDF, fileStore),
     PdfView: createPdfView(NativePdf),

@@ -3,7 +3,7 @@ type Cleanup = () => Promise<unknown>;
 /** The part of `AsyncDisposableStack` that is needed here; Node 20 lacks it. */
 export interface CleanupStack {
   defer(cleanup: Cleanup): void;
-  /** Runs each deferred function once, last first. */
+  /** Runs each deferred function once, last first, also after one of them rejects. */
   dispose(): Promise<void>;
 }
 
@@ -12,8 +12,12 @@ function createCleanupStack(): CleanupStack {
   return {
     defer: cleanup => cleanups.unshift(cleanup),
     async dispose() {
+      const errors: unknown[] = [];
       for (const cleanup of cleanups.splice(0)) {
-        await cleanup();
+        await cleanup().catch(error => errors.push(error));
+      }
+      if (errors.length > 0) {
+        throw errors[0];
       }
     },
   };

@@ -75,6 +75,15 @@ describe('a return with 620 km, 5/8 of 80 L and a damaged rear', () => {
   });
 });
 
+it.each([
+  ['2027-06-10T07:32:00.000Z', '5 Jun 2027 to 10 Jun 2027'],
+  ['2027-06-05T16:00:00.000Z', '5 Jun 2027'],
+])('dates a return at %s as "%s"', (startedAt, expectedDates) => {
+  expect(getPdfText(buildPdf({}, { startedAt }))).toContain(
+    `Before and after ${expectedDates} Vehicle`,
+  );
+});
+
 describe('fuel', () => {
   it('prints a gain with a plus sign', () => {
     expect(

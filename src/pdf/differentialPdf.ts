@@ -126,11 +126,11 @@ function describePeriod(
   checkout: SignedContent,
   { t, language }: PdfContext,
 ): string {
-  const [start, end] = [checkin, checkout].map(
-    ({ startedAt, utcOffsetMinutes }) =>
-      formatTimestamp(startedAt, 'shortDate', { language, utcOffsetMinutes }),
-  );
-  return t('pdf.dateRange', { start, end });
+  const formatDay = ({ startedAt, utcOffsetMinutes }: SignedContent): string =>
+    formatTimestamp(startedAt, 'shortDate', { language, utcOffsetMinutes });
+  const start = formatDay(checkin);
+  const end = formatDay(checkout);
+  return start === end ? start : t('pdf.dateRange', { start, end });
 }
 
 function buildDifferentialEvidence(

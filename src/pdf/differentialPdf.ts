@@ -19,7 +19,6 @@ import {
 import { buildDifferenceSection } from './differential/readings';
 import { pairSections, type Section } from './layout/sections';
 import { buildEvidenceSection, buildFooterText } from './parts/evidence';
-import { buildLegalSections, buildTextSection } from './parts/headings';
 import { buildIdentitySection } from './parts/identityCards';
 import { buildOdometerCorrectionSection } from './parts/odometerCorrection';
 import { buildPageHeaders } from './parts/pageHeaders';
@@ -29,6 +28,7 @@ import {
   buildRenterCommentSection,
   buildSignatureCards,
 } from './parts/signatures';
+import { buildLegalSections, buildTextSection } from './parts/titledSections';
 import {
   assemblePdf,
   createPdfContext,

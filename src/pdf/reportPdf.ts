@@ -6,7 +6,6 @@ import { describeLocation } from '../i18n/identityText';
 import { listReportSigners } from '../i18n/signatureText';
 import { pairSections, type Section } from './layout/sections';
 import { buildEvidenceSection, buildFooterText } from './parts/evidence';
-import { buildLegalSections, buildTextSection } from './parts/headings';
 import { buildIdentitySection } from './parts/identityCards';
 import { buildOdometerCorrectionSection } from './parts/odometerCorrection';
 import { buildPageHeaders } from './parts/pageHeaders';
@@ -17,6 +16,7 @@ import {
   buildRenterCommentSection,
   buildSignatureCards,
 } from './parts/signatures';
+import { buildLegalSections, buildTextSection } from './parts/titledSections';
 import { buildZoneSummarySection } from './parts/zoneSummary';
 import {
   assemblePdf,

@@ -14,12 +14,12 @@ import {
   type Block,
 } from './layout/blocks';
 import { buildText } from './layout/text';
-import { buildLegalSections, buildTextSection } from './parts/headings';
 import { buildIdentitySection } from './parts/identityCards';
 import { buildPageHeaders } from './parts/pageHeaders';
 import { buildReadingsSection } from './parts/readingCards';
 import { buildRatesSection } from './parts/settlement';
 import { SIGNATURE_AREA_HEIGHT_PX } from './parts/signatures';
+import { buildLegalSections, buildTextSection } from './parts/titledSections';
 import { buildZoneSummarySection, type ZoneSummary } from './parts/zoneSummary';
 import {
   assemblePdf,

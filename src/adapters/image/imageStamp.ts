@@ -1,6 +1,7 @@
 import type { SkCanvas, SkFont, SkPaint } from '@shopify/react-native-skia';
 
 import type { ImageSize } from '../../interfaces/ImageProcessor';
+import { getLongerEdge } from './skiaImage';
 import type { SkiaScope } from './skiaScope';
 
 /** A fraction of the longer edge: about 6 pt on a photo a third of an A4 page wide. */
@@ -32,7 +33,7 @@ export function drawStamp(
   const font = loadFont(scope, fontBase64);
   const labelWidthEm = measureTextWidthEm(font, text) + 2 * PADDING_EM;
   const fontSizePx = Math.min(
-    Math.max(size.width, size.height) * FONT_SIZE_FRACTION,
+    getLongerEdge(size) * FONT_SIZE_FRACTION,
     size.width / (labelWidthEm + 2 * MARGIN_EM),
   );
   const label = scope.skia.XYWHRect(

@@ -5,7 +5,7 @@ import { buildRow, type Block } from '../layout/blocks';
 import type { Section } from '../layout/sections';
 import { addRule } from '../layout/table';
 import { buildText } from '../layout/text';
-import { buildTableSection } from '../parts/headings';
+import { buildTableSection } from '../parts/titledSections';
 import type { PdfContext } from '../pdfDocument';
 
 const VALUE_WIDTH_FRACTION = 0.27;

@@ -14,7 +14,7 @@ import { stackFlows, type Flow, type Section } from '../layout/sections';
 import { addRule } from '../layout/table';
 import { buildText } from '../layout/text';
 import { buildHeadings } from '../parts/headings';
-import { buildStatusText, ZONE_STATUS_APPEARANCES } from '../parts/status';
+import { buildZoneStatusText } from '../parts/status';
 import type { PdfContext } from '../pdfDocument';
 import { buildComparedNotes } from './changedZones';
 import { buildColumnLabels, buildPhotoPairs } from './columns';
@@ -40,10 +40,7 @@ export function buildUnchangedZonesSection(
     return {
       name: translateZoneName(zone.name, language),
       photos: zone.photos,
-      status: buildStatusText({
-        ...ZONE_STATUS_APPEARANCES[status],
-        text: t(`domain.zoneStatus.${status}`),
-      }),
+      status: buildZoneStatusText(status, context),
       notes: buildComparedNotes(zone, context),
     };
   });

@@ -5,7 +5,7 @@ import {
   type Block,
 } from '../layout/blocks';
 import type { Section } from '../layout/sections';
-import { buildParagraphs, buildText } from '../layout/text';
+import { buildText } from '../layout/text';
 import type { PdfContext } from '../pdfDocument';
 import { buildPillColumn, type Status } from './status';
 
@@ -38,47 +38,4 @@ export function buildHeadings(
     heading: buildHeading(title),
     continuedHeading: buildHeading(`${title} ${t('pdf.continued')}`),
   };
-}
-
-export function buildTableSection(
-  title: string,
-  content: Section['content'],
-  context: PdfContext,
-): Section {
-  return {
-    ...buildHeadings(title, context, { styleName: 'label' }),
-    content,
-    isFloating: true,
-  };
-}
-
-export function buildTextSection(
-  title: string,
-  text: string,
-  context: PdfContext,
-): Section {
-  return {
-    ...buildHeadings(title, context),
-    content: [buildParagraphs(text, 'body')],
-  };
-}
-
-export function buildLegalSections(
-  {
-    legalNoticesText,
-    branding,
-  }: { legalNoticesText: string; branding: { termsText: string } },
-  context: PdfContext,
-): Section[] {
-  const { t } = context;
-  return [
-    {
-      ...buildHeadings(t('domain.legalNotices'), context),
-      content: [buildParagraphs(legalNoticesText, 'legal')],
-    },
-    {
-      ...buildHeadings(t('domain.terms'), context),
-      content: [buildParagraphs(branding.termsText, 'legal')],
-    },
-  ];
 }

@@ -12,7 +12,7 @@ import type { Section } from '../layout/sections';
 import { buildValueRow } from '../layout/table';
 import { buildText } from '../layout/text';
 import type { PdfContext } from '../pdfDocument';
-import { buildTableSection } from './headings';
+import { buildTableSection } from './titledSections';
 
 export function buildSettlementSection(
   checkout: SignedContent,

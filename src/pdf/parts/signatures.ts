@@ -8,7 +8,8 @@ import { buildCardRow, stackBlocks, type Block } from '../layout/blocks';
 import type { Section } from '../layout/sections';
 import { buildParagraphs, buildText } from '../layout/text';
 import { getImageSource, type PdfContext } from '../pdfDocument';
-import { buildHeadings, buildTextSection } from './headings';
+import { buildHeadings } from './headings';
+import { buildTextSection } from './titledSections';
 
 export const SIGNATURE_AREA_HEIGHT_PX = 56;
 const SIGNATURE_IMAGE_HEIGHT_PX = 48;

@@ -4,6 +4,7 @@ import type { Block, Column } from '../layout/blocks';
 import { buildText } from '../layout/text';
 import { measureTextWidthPx } from '../layout/textWidth';
 import { TONES, type Tone } from '../layout/theme';
+import type { PdfContext } from '../pdfDocument';
 
 /** Stroked paths on a 16 by 16 grid. */
 const ICON_PATHS = {
@@ -47,6 +48,16 @@ export function buildStatusText(status: Status): Block {
     const { html, heightPx } = text(widthPx - ICON_SIZE_PX - ICON_GAP_PX);
     return { html: markup`<div class="inline">${icon}${html}</div>`, heightPx };
   };
+}
+
+export function buildZoneStatusText(
+  status: ZoneStatus,
+  { t }: PdfContext,
+): Block {
+  return buildStatusText({
+    ...ZONE_STATUS_APPEARANCES[status],
+    text: t(`domain.zoneStatus.${status}`),
+  });
 }
 
 export function buildPillColumn(status: Status): Column {

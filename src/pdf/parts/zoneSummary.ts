@@ -16,7 +16,7 @@ import { CONTENT_WIDTH_PX, OUTLINE_COLOR, TONES } from '../layout/theme';
 import type { PdfContext } from '../pdfDocument';
 import { buildHeadings } from './headings';
 import {
-  buildStatusText,
+  buildZoneStatusText,
   renderIconPath,
   ZONE_STATUS_APPEARANCES,
 } from './status';
@@ -72,17 +72,12 @@ export function buildZoneSummarySection(
 
 function buildZoneRow(
   { name, status, photoCount }: ZoneSummary,
-  { t }: PdfContext,
+  context: PdfContext,
 ): Block {
+  const { t } = context;
   const row = buildRow([
     { block: buildText(name, 'strong') },
-    {
-      block: buildStatusText({
-        ...ZONE_STATUS_APPEARANCES[status],
-        text: t(`domain.zoneStatus.${status}`),
-      }),
-      widthPx: STATUS_WIDTH_PX,
-    },
+    { block: buildZoneStatusText(status, context), widthPx: STATUS_WIDTH_PX },
     {
       block: buildText(t('domain.photoCount', { count: photoCount }), 'body', {
         tone: 'muted',

@@ -21,9 +21,10 @@ import type { Section } from '../layout/sections';
 import { buildTwoColumnRows, buildValueRow } from '../layout/table';
 import { buildText } from '../layout/text';
 import type { Tone } from '../layout/theme';
-import { buildHeadings, buildTableSection } from '../parts/headings';
+import { buildHeadings } from '../parts/headings';
 import { buildPhotoRows, SMALL_PHOTO_SIZE } from '../parts/photoRows';
 import { buildStatusText } from '../parts/status';
+import { buildTableSection } from '../parts/titledSections';
 import type { PdfContext } from '../pdfDocument';
 
 const STATE_WIDTH_PX = 140;

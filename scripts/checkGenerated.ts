@@ -6,6 +6,7 @@ const OUTPUT_PATHS_BY_SCRIPT = {
   'generate:api': ['backend/openapi.json', 'src/api/schema.generated.ts'],
   'generate:licences': ['src/features/settings/licences.generated.json'],
   'generate:migrations': ['src/database/migrations/index.generated.ts'],
+  'generate:pdf-fonts': ['src/pdf/layout/fonts.generated.json'],
 };
 
 for (const [script, outputPaths] of Object.entries(OUTPUT_PATHS_BY_SCRIPT)) {

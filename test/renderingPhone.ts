@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import type { Browser } from 'playwright-core';
 
 import { renderHtmlToPdf } from '../dev/server/chromium';
@@ -41,7 +43,8 @@ export function memoiseRendering({
 }: TestPhone): () => void {
   const { renderVariants } = imageProcessor;
   imageProcessor.renderVariants = (base64, variants) => {
-    const key = JSON.stringify([base64.length, variants]);
+    const imageHash = createHash('sha256').update(base64).digest('hex');
+    const key = JSON.stringify([imageHash, variants]);
     renderings.set(
       key,
       renderings.get(key) ?? renderVariants(base64, variants),

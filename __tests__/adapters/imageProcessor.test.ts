@@ -177,7 +177,7 @@ describe('renderVariants', () => {
     const onTimeout = jest.fn();
     setTimeout(onTimeout, 0);
 
-    await renderPixels(base64);
+    await processor.measureImage(base64);
 
     expect(onTimeout).toHaveBeenCalled();
   });

@@ -53,7 +53,7 @@ it('leaves the schema unchanged when a migration fails', async () => {
 
   await expect(
     createDatabase(connection, [[...CREATE_NOTES, 'NOT SQL']]),
-  ).rejects.toThrow();
+  ).rejects.toThrow('syntax error');
 
   expect(
     await connection.executeStatement('SELECT name FROM sqlite_schema'),

@@ -73,6 +73,20 @@ describe('images', () => {
     ).toContain('Photo imported');
   });
 
+  it('prints "signature image missing" for a signature that is confirmed lost', () => {
+    const report = buildSignedReport();
+    const { mediaId } = report.signedContent.ownerSignature;
+
+    const pdf = buildReportPdf(
+      report,
+      buildPdfImages(report).set(mediaId, null),
+    );
+
+    expect(getPdfText(pdf)).toContain(
+      'Owner · Alpine Vans signature image missing Signed',
+    );
+  });
+
   describe('of an unavailable photo', () => {
     const report = buildSignedReport();
     const { mediaId, sha256 } = report.signedContent.photos[0]!;

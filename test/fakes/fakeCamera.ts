@@ -33,10 +33,7 @@ export function createFakeCamera(fileStore: FakeFileStore) {
     useViewfinder(viewfinderProps);
     useImperativeHandle(ref, () => ({
       capturePhoto: async () =>
-        fileStore.addFile(
-          'capture.jpg',
-          camera.queuedPhotos.shift() ?? encodeFakeImage(),
-        ),
+        fileStore.addFile('capture.jpg', encodeFakeImage()),
     }));
     return null;
   }
@@ -59,8 +56,6 @@ export function createFakeCamera(fileStore: FakeFileStore) {
     permission: 'granted' as CameraPermission,
     isActive: false,
     isTorchOn: false,
-    /** The next captures. A unique fake image is used when this is empty. */
-    queuedPhotos: [] as Buffer[],
 
     getPermission: async (): Promise<CameraPermission> => camera.permission,
 

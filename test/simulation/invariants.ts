@@ -20,7 +20,7 @@ interface Violations {
   divergedReplicaCount: number;
 }
 
-/** Compares the server and the phones with the ledger, after a final sync. */
+/** Compares the server and the phones with the log in `world`, after a final sync. */
 export async function countViolations(world: World): Promise<Violations> {
   const serverReplica = readServerReplica(world.server);
   const phoneReplicas = await Promise.all(world.phones.map(readPhoneReplica));

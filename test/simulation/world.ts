@@ -9,7 +9,7 @@ import { TestPhone } from '../testPhone';
 
 export const PHONE_COUNT = 3;
 
-/** One simulated account, with a ledger of what its users did. */
+/** One simulated account, with a log of the records and photos that its users created. */
 export type World = ReturnType<typeof createWorld>;
 
 export interface StepContext {

@@ -62,6 +62,15 @@ it('keeps the time of the first confirmed sending', async () => {
   expect(await getSentAt()).toBe('2027-06-05T09:00:00.000Z');
 });
 
+it('keeps the shared file while the receiving app may still read it', async () => {
+  await phone.services.sharing.sharePdf(target);
+
+  await phone.advanceTime(60_000);
+
+  const [{ path }] = phone.adapters.shareSheet.sharedFiles;
+  expect(phone.adapters.fileStore.files.has(path)).toBe(true);
+});
+
 it('deletes the shared plaintext file later', async () => {
   await phone.services.sharing.sharePdf(target);
 

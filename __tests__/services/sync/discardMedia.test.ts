@@ -253,7 +253,7 @@ it('uploads the photo of a signed report after a refused deletion', async () => 
 
   await expect(
     phone.services.drafts.deleteDraft(checkin.reportId),
-  ).rejects.toThrow();
+  ).rejects.toMatchObject({ code: 'reportLocked' });
 
   expect(await syncAndListUploads()).toContain(checkin.photo.mediaId);
 });

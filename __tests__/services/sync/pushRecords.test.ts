@@ -62,6 +62,8 @@ it('uploads the rental and the report when the server rejects their renter', asy
 
   await phone.syncNow();
 
+  expect(phone.server.listRecords('rental')).toHaveLength(1);
+  expect(phone.server.listRecords('report')).toHaveLength(1);
   expect(await listSyncLog(phone)).toMatchObject([
     { entityId: renterId, state: 'failed', failureReason: 'invalidRecord' },
   ]);
@@ -78,6 +80,10 @@ it.each([413, 500])(
 
     await exhaustAttempts(phone);
 
+    expect(phone.server.listRecords('renter')).toMatchObject([
+      { fullName: 'First' },
+      { fullName: 'Last' },
+    ]);
     expect(await listSyncLog(phone)).toMatchObject([
       { subject: { name: 'Failing' }, state: 'failed' },
     ]);

@@ -28,7 +28,7 @@ function freeSpaceAfterDays(phone: TestPhone, dayCount: number) {
   return phone.services.storage.freeSpace();
 }
 
-function holdsFile(phone: TestPhone, { mediaId }: MediaReference) {
+function hasStoredFile(phone: TestPhone, { mediaId }: MediaReference) {
   return withPhoneStorage(phone, ({ mediaStore }) =>
     mediaStore.hasContent(buildMediaKey(mediaId)),
   );
@@ -52,7 +52,7 @@ it('removes a photo of a closed rental that was uploaded over 30 days ago', asyn
 
   const freedByteCount = await freeSpaceAfterDays(phone, 31);
 
-  expect(await holdsFile(phone, photo)).toBe(false);
+  expect(await hasStoredFile(phone, photo)).toBe(false);
   expect(freedByteCount).toBeGreaterThan(0);
 });
 
@@ -90,7 +90,7 @@ it('keeps a photo that the server does not confirm', async () => {
 
   await freeSpaceAfterDays(phone, 31);
 
-  expect(await holdsFile(phone, photo)).toBe(true);
+  expect(await hasStoredFile(phone, photo)).toBe(true);
 });
 
 it('keeps the cover of each report', async () => {
@@ -99,7 +99,7 @@ it('keeps the cover of each report', async () => {
 
   await freeSpaceAfterDays(phone, 31);
 
-  expect(await holdsFile(phone, cover!)).toBe(true);
+  expect(await hasStoredFile(phone, cover!)).toBe(true);
 });
 
 it('keeps the photo of known damage', async () => {
@@ -112,7 +112,7 @@ it('keeps the photo of known damage', async () => {
 
   await freeSpaceAfterDays(phone, 31);
 
-  expect(await holdsFile(phone, photos[0]!)).toBe(true);
+  expect(await hasStoredFile(phone, photos[0]!)).toBe(true);
 });
 
 it('refuses while offline', async () => {

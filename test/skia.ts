@@ -6,10 +6,7 @@ import type { Skia } from '@shopify/react-native-skia';
 import { createImageProcessor } from '../src/adapters/imageProcessor';
 import type { ImageProcessor } from '../src/interfaces/ImageProcessor';
 
-const STAMP_FONT_PATH = join(
-  __dirname,
-  '../assets/fonts/BarlowSemiCondensed-SemiBold.ttf',
-);
+const FONT_DIRECTORY = join(__dirname, '../assets/fonts');
 
 // Node's own loader, because Jest's sandbox slows CanvasKit and its typed arrays.
 const requireFromNode = process
@@ -26,8 +23,8 @@ export function loadSkia(): Promise<typeof Skia> {
 
 /** The phone's image pipeline, running on real pixels in Node. */
 export async function createNodeImageProcessor(): Promise<ImageProcessor> {
-  return createImageProcessor(await loadSkia(), () =>
-    readFile(STAMP_FONT_PATH, 'base64'),
+  return createImageProcessor(await loadSkia(), fontName =>
+    readFile(join(FONT_DIRECTORY, `${fontName}.ttf`), 'base64'),
   );
 }
 

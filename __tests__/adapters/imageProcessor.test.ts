@@ -264,6 +264,21 @@ describe('stamp', () => {
     expect(row.match(/#+/g)!.length).toBeGreaterThan(30);
   });
 
+  it.each([
+    ['Cyrillic', 'СА 1234 ВН', 'ВТ 1234 КМ'],
+    ['Greek', 'ΙΚΥ-1234', 'ΝΗΒ-1234'],
+  ])(
+    'draws different %s plates differently',
+    async (_script, firstPlate, secondPlate) => {
+      const base64 = await drawImageFile({ width: 600, height: 800 });
+
+      const firstCopy = await renderBase64(base64, { stampText: firstPlate });
+      const secondCopy = await renderBase64(base64, { stampText: secondPlate });
+
+      expect(firstCopy).not.toBe(secondCopy);
+    },
+  );
+
   it('shrinks a long text to fit the width', async () => {
     const row = await renderStampRow(
       `WWWWWWWWWWWW · ${STAMP_TEXT} · importiert`,

@@ -1,9 +1,16 @@
 import wasmUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
 
-import stampFontUrl from '../../assets/fonts/BarlowSemiCondensed-SemiBold.ttf?url';
+import condensedFontUrl from '../../assets/fonts/BarlowSemiCondensed-SemiBold.ttf?url';
+import fallbackFontUrl from '../../assets/fonts/Inter-SemiBold.ttf?url';
+import type { StampFontName } from '../../src/adapters/image/stampFonts';
 import { createImageProcessor } from '../../src/adapters/imageProcessor';
 import type { ImageProcessor } from '../../src/interfaces/ImageProcessor';
 import { encodeBase64 } from './base64';
+
+const FONT_URLS: Record<StampFontName, string> = {
+  'BarlowSemiCondensed-SemiBold': condensedFontUrl,
+  'Inter-SemiBold': fallbackFontUrl,
+};
 
 let processorPromise: Promise<ImageProcessor> | undefined;
 
@@ -26,7 +33,7 @@ async function loadProcessor(): Promise<ImageProcessor> {
   const { JsiSkApi } =
     await import('@shopify/react-native-skia/lib/module/skia/web');
   const canvasKit = await initialiseCanvasKit({ locateFile: () => wasmUrl });
-  return createImageProcessor(JsiSkApi(canvasKit), async () =>
-    encodeBase64(await (await fetch(stampFontUrl)).blob()),
+  return createImageProcessor(JsiSkApi(canvasKit), async fontName =>
+    encodeBase64(await (await fetch(FONT_URLS[fontName])).blob()),
   );
 }

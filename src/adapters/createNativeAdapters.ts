@@ -36,8 +36,6 @@ import { createShareSheet } from './shareSheet';
 import { createSignaturePad } from './signaturePad';
 import { systemClock } from './systemClock';
 
-const STAMP_FONT_FILE_NAME = 'BarlowSemiCondensed-SemiBold.ttf';
-
 /** The only module that imports the device libraries. The adapters receive them as parameters. */
 export function createNativeAdapters(): Adapters {
   const operatingSystem = Platform.OS === 'ios' ? 'ios' : 'android';
@@ -60,8 +58,8 @@ export function createNativeAdapters(): Adapters {
     // The default instance is excluded from iOS backups, so a restore never clones the device id.
     preferenceStore: AsyncStorage,
     fileStore,
-    imageProcessor: createImageProcessor(Skia, () =>
-      readFontBase64(fileSystem, operatingSystem, STAMP_FONT_FILE_NAME),
+    imageProcessor: createImageProcessor(Skia, fontName =>
+      readFontBase64(fileSystem, operatingSystem, `${fontName}.ttf`),
     ),
     camera: createCamera(visionCamera, operatingSystem),
     gallery: createGallery(launchImageLibrary, operatingSystem),

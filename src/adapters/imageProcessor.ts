@@ -5,23 +5,28 @@ import { trimImage } from './image/imageTrimming';
 import { renderVariants } from './image/imageVariants';
 import { getSize, openImage } from './image/skiaImage';
 import { runInSkiaScope } from './image/skiaScope';
+import {
+  loadStampFonts,
+  type LoadFontBase64,
+  type StampFonts,
+} from './image/stampFonts';
 
-/** `loadStampFontBase64` supplies the TTF file of Barlow Semi Condensed SemiBold. */
+/** `loadFontBase64` reads a TTF file of `assets/fonts`. */
 export function createImageProcessor(
   skia: typeof Skia,
-  loadStampFontBase64: () => Promise<string>,
+  loadFontBase64: LoadFontBase64,
 ): ImageProcessor {
-  let stampFontBase64: string | undefined;
+  let cachedFonts: StampFonts | undefined;
 
   return {
     measureImage: base64 =>
       runInSkiaScope(skia, scope => getSize(openImage(scope, base64))),
 
     async renderVariants(base64, variants) {
-      const fontBase64 = stampFontBase64 ?? (await loadStampFontBase64());
-      stampFontBase64 = fontBase64;
+      const fonts = cachedFonts ?? (await loadStampFonts(loadFontBase64));
+      cachedFonts = fonts;
       return runInSkiaScope(skia, scope =>
-        renderVariants(scope, base64, variants, fontBase64),
+        renderVariants(scope, base64, variants, fonts),
       );
     },
 

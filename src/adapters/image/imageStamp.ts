@@ -3,10 +3,10 @@ import type { SkCanvas, SkFont, SkPaint } from '@shopify/react-native-skia';
 import type { ImageSize } from '../../interfaces/ImageProcessor';
 import { getLongerEdge } from './skiaImage';
 import type { SkiaScope } from './skiaScope';
+import { selectFont, type StampFonts } from './stampFonts';
 
 /** A fraction of the longer edge: about 6 pt on a photo a third of an A4 page wide. */
 const FONT_SIZE_FRACTION = 0.035;
-const MEASUREMENT_FONT_SIZE_PX = 100;
 
 const MARGIN_EM = 0.4;
 const PADDING_EM = 0.45;
@@ -19,7 +19,7 @@ const TEXT_COLOR = 'white';
 
 interface Stamp {
   text: string;
-  fontBase64: string;
+  fonts: StampFonts;
   /** The size of the image on the canvas. */
   size: ImageSize;
 }
@@ -28,9 +28,9 @@ interface Stamp {
 export function drawStamp(
   scope: SkiaScope,
   canvas: SkCanvas,
-  { text, fontBase64, size }: Stamp,
+  { text, fonts, size }: Stamp,
 ): void {
-  const font = loadFont(scope, fontBase64);
+  const font = selectFont(scope, fonts, text);
   const labelWidthEm = measureTextWidthEm(font, text) + 2 * PADDING_EM;
   const fontSizePx = Math.min(
     getLongerEdge(size) * FONT_SIZE_FRACTION,
@@ -56,19 +56,6 @@ export function drawStamp(
     createPaint(scope, TEXT_COLOR),
     font,
   );
-}
-
-function loadFont({ skia, track }: SkiaScope, fontBase64: string): SkFont {
-  const data = track(skia.Data.fromBase64(fontBase64));
-  const typeface = skia.Typeface.MakeFreeTypeFaceFromData(data);
-  if (!typeface) {
-    throw new Error('fontBase64 is not a decodable font file');
-  }
-  const font = track(skia.Font(track(typeface), MEASUREMENT_FONT_SIZE_PX));
-  // Unrounded advances scale linearly, so one measurement holds at every size.
-  font.setLinearMetrics(true);
-  font.setSubpixel(true);
-  return font;
 }
 
 function measureTextWidthEm(font: SkFont, text: string): number {

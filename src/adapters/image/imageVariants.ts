@@ -14,6 +14,7 @@ import {
   readPixels,
 } from './skiaImage';
 import { yieldToEventLoop, type SkiaScope } from './skiaScope';
+import type { StampFonts } from './stampFonts';
 
 const SIZE_ESTIMATE_MARGIN = 0.95;
 
@@ -22,13 +23,13 @@ export async function renderVariants(
   scope: SkiaScope,
   base64: string,
   variants: ImageVariant[],
-  fontBase64: string,
+  fonts: StampFonts,
 ): Promise<MediaContent[]> {
   const maxEdgePx = Math.max(1, ...variants.map(item => item.maxEdgePx));
   const source = await decodeImage(scope, base64, maxEdgePx);
   const contents: MediaContent[] = [];
   for (const variant of variants) {
-    contents.push(await renderVariant(scope, source, variant, fontBase64));
+    contents.push(await renderVariant(scope, source, variant, fonts));
   }
   return contents;
 }
@@ -57,11 +58,11 @@ async function renderVariant(
   scope: SkiaScope,
   source: SkImage,
   variant: ImageVariant,
-  fontBase64: string,
+  fonts: StampFonts,
 ): Promise<MediaContent> {
   const { format, quality, budget } = variant;
   await yieldToEventLoop();
-  const image = drawVariant(scope, source, variant, fontBase64);
+  const image = drawVariant(scope, source, variant, fonts);
   await yieldToEventLoop();
   let content = encodeImage(image, format, quality);
   if (!budget) {
@@ -81,14 +82,14 @@ async function renderVariant(
   }
   const maxEdgePx = Math.floor(edgePx * scale * SIZE_ESTIMATE_MARGIN);
   const smallerVariant = { ...variant, maxEdgePx, quality: minQuality };
-  return renderVariant(scope, source, smallerVariant, fontBase64);
+  return renderVariant(scope, source, smallerVariant, fonts);
 }
 
 function drawVariant(
   scope: SkiaScope,
   source: SkImage,
   { maxEdgePx, format, stampText }: ImageVariant,
-  fontBase64: string,
+  fonts: StampFonts,
 ): SkImage {
   const size = scaleToFit(getSize(source), maxEdgePx);
   return createImage(scope, size, canvas => {
@@ -97,7 +98,7 @@ function drawVariant(
     }
     drawScaledImage(canvas, source, size);
     if (stampText) {
-      drawStamp(scope, canvas, { text: stampText, fontBase64, size });
+      drawStamp(scope, canvas, { text: stampText, fonts, size });
     }
   });
 }

@@ -3,6 +3,7 @@ import { createRoot } from 'react-dom/client';
 
 import { App } from '../App';
 import { createPreviewAdapters } from './adapters/createPreviewAdapters';
+import { installFontScale } from './fontScale';
 import { createPhoneControls } from './phoneControls';
 import { SafeArea } from './SafeArea';
 
@@ -17,6 +18,7 @@ function setAppMounted(isMounted: boolean): void {
   );
 }
 
+installFontScale();
 window.phoneControls = createPhoneControls(adapters, setAppMounted);
 window.parent.postMessage('phoneLaunched');
 setAppMounted(true);

@@ -34,6 +34,15 @@ textarea {
   outline: none;
 }
 
+/* fontScale.ts sets these properties while the text size is not 100%. */
+[style*='--scaled-fontSize'] {
+  font-size: var(--scaled-fontSize) !important;
+}
+
+[style*='--scaled-lineHeight'] {
+  line-height: var(--scaled-lineHeight) !important;
+}
+
 .fill-parent {
   position: absolute;
   inset: 0;

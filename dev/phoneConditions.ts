@@ -4,6 +4,7 @@ export interface Switches {
   isLocationDenied: boolean;
   isStorageFull: boolean;
   isVanScratched: boolean;
+  isTextLarge: boolean;
 }
 
 /** The part of the simulated phone's state that survives a relaunch. */
@@ -23,6 +24,7 @@ export const DEFAULT_CONDITIONS: PhoneConditions = {
   isLocationDenied: false,
   isStorageFull: false,
   isVanScratched: false,
+  isTextLarge: false,
   clockOffsetMs: 0,
   photoUrls: [],
   captureCount: 0,

@@ -35,6 +35,12 @@ const SWITCH_ROWS: (RowContentProps & { name: keyof Switches })[] = [
     title: 'Scratched van',
     detail: 'The camera sees a scratch, at dusk',
   },
+  {
+    name: 'isTextLarge',
+    icon: 'format-size',
+    title: 'Large text',
+    detail: 'The system text size is 150%',
+  },
 ];
 
 export function SwitchesCard({ store }: { store: StoreApi<PhoneState> }) {

@@ -5,21 +5,38 @@ import type { Language } from '../../src/domain/entities/fields';
 import { writeOutputFile } from './files';
 
 interface Variant {
+  name: string;
   colorScheme: 'dark' | 'light';
   viewport: ViewportSize;
+  isTextLarge: boolean;
 }
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
-const DARK: Variant = { colorScheme: 'dark', viewport: PHONE_VIEWPORT };
-const LIGHT: Variant = { ...DARK, colorScheme: 'light' };
-const SMALL: Variant = { ...DARK, viewport: { width: 320, height: 568 } };
+const DARK: Variant = {
+  name: 'dark-390',
+  colorScheme: 'dark',
+  viewport: PHONE_VIEWPORT,
+  isTextLarge: false,
+};
+const LIGHT: Variant = { ...DARK, name: 'light-390', colorScheme: 'light' };
+const SMALL: Variant = {
+  ...DARK,
+  name: 'dark-320',
+  viewport: { width: 320, height: 568 },
+};
+const LARGE_TEXT: Variant = {
+  ...DARK,
+  name: 'large-text-390',
+  isTextLarge: true,
+};
+const ENGLISH_VARIANTS = [DARK, LIGHT, SMALL, LARGE_TEXT];
 
 const IDLE_FRAME_COUNT = 8;
 const IDLE_TIMEOUT_MS = 2000;
 
 /**
- * Writes `<name>.<language>-<theme>-<width>.png` for each variant. Languages
+ * Writes `<name>.<language>-<variant>.png` for each variant. Languages
  * other than English use the small phone only, where long words overflow first.
  */
 export async function captureScreen(
@@ -27,8 +44,8 @@ export async function captureScreen(
   name: string,
   language: Language,
 ): Promise<void> {
-  for (const variant of language === 'en' ? [DARK, LIGHT, SMALL] : [SMALL]) {
-    const fileName = `${name}.${language}-${variant.colorScheme}-${variant.viewport.width}.png`;
+  for (const variant of language === 'en' ? ENGLISH_VARIANTS : [SMALL]) {
+    const fileName = `${name}.${language}-${variant.name}.png`;
     await applyVariant(page, variant);
     await writeOutputFile(fileName, await page.screenshot());
     // A soft assertion lets the test write its remaining screens before it fails.
@@ -41,10 +58,16 @@ export async function captureScreen(
 
 async function applyVariant(
   page: Page,
-  { colorScheme, viewport }: Variant,
+  { colorScheme, viewport, isTextLarge }: Variant,
 ): Promise<void> {
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize(viewport);
+  await page.evaluate(
+    state => {
+      window.phoneControls.store.setState(state);
+    },
+    { isTextLarge },
+  );
   await waitUntilIdle(page);
 }
 

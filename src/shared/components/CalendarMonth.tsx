@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 
+import { useTheme } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
 import {
   CalendarDay,
@@ -10,6 +11,7 @@ import {
 } from './CalendarDay';
 
 const MONDAY = 1;
+const DAYS_PER_WEEK = 7;
 const CALENDAR_THEME = {
   calendarBackground: 'transparent',
   weekVerticalMargin: 0,
@@ -22,6 +24,14 @@ interface CalendarMonthProps {
 }
 
 export function CalendarMonth({ monthDate, selection }: CalendarMonthProps) {
+  const { size, spacing } = useTheme();
+  const { width } = useWindowDimensions();
+  // On a narrow phone, the grid extends into the sheet's gutters to keep the days' touch targets wide.
+  const gridWidth = Math.max(
+    width - 2 * spacing.gutter,
+    Math.min(width - spacing.xs, DAYS_PER_WEEK * size.touchTarget),
+  );
+
   return (
     <CalendarSelectionContext value={selection}>
       <Calendar
@@ -32,7 +42,7 @@ export function CalendarMonth({ monthDate, selection }: CalendarMonthProps) {
         customHeader={WeekdayHeader}
         dayComponent={CalendarDay}
         theme={CALENDAR_THEME}
-        style={styles.calendar}
+        style={[styles.calendar, { width: gridWidth }]}
       />
     </CalendarSelectionContext>
   );
@@ -60,7 +70,7 @@ function WeekdayHeader() {
 }
 
 const styles = StyleSheet.create({
-  calendar: { paddingLeft: 0, paddingRight: 0 },
+  calendar: { alignSelf: 'center', paddingLeft: 0, paddingRight: 0 },
   weekdays: { height: 24, flexDirection: 'row', alignItems: 'center' },
   weekday: { flex: 1 },
 });

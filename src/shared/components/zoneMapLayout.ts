@@ -14,21 +14,21 @@ interface Bounds {
 /** The full-size map has a margin for the outer regions' icons and touch targets. */
 export const FULL_MAP_BOUNDS: Bounds = {
   x: -20,
-  y: -12,
+  y: -19,
   width: ZONE_MAP_WIDTH + 40,
-  height: ZONE_MAP_HEIGHT + 26,
+  height: ZONE_MAP_HEIGHT + 38,
 };
 
-/** Disjoint rectangles, each at least 48 units wide and high. */
+/** Disjoint rectangles. Their shortest side, 54 units, is 48 points on a phone 320 points wide. */
 export const TOUCH_BOUNDS: Record<ZoneRegion, Bounds> = {
-  front: { x: 248, y: -12, width: 52, height: 150 },
-  leftSide: { x: 28, y: -12, width: 220, height: 48 },
-  rightSide: { x: 96, y: 88, width: 152, height: 50 },
-  rear: { x: -20, y: -12, width: 48, height: 150 },
-  roof: { x: 124, y: 36, width: 58, height: 52 },
-  interiorCab: { x: 182, y: 36, width: 66, height: 52 },
-  livingArea: { x: 28, y: 36, width: 96, height: 52 },
-  tyres: { x: 28, y: 88, width: 68, height: 50 },
+  front: { x: 246, y: -19, width: 54, height: 162 },
+  leftSide: { x: 34, y: -19, width: 212, height: 54 },
+  rightSide: { x: 96, y: 89, width: 150, height: 54 },
+  rear: { x: -20, y: -19, width: 54, height: 162 },
+  roof: { x: 124, y: 35, width: 58, height: 54 },
+  interiorCab: { x: 182, y: 35, width: 64, height: 54 },
+  livingArea: { x: 34, y: 35, width: 90, height: 54 },
+  tyres: { x: 34, y: 89, width: 62, height: 54 },
 };
 
 /** Positions `bounds` in percentages of the full-size map, so no measurement is needed. */

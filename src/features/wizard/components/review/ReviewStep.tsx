@@ -71,4 +71,7 @@ export function ReviewStep() {
   );
 }
 
-const styles = StyleSheet.create({ map: { gap: 4, paddingTop: 8 } });
+const styles = StyleSheet.create({
+  // The map's touch targets need the card's whole width.
+  map: { gap: 0, paddingTop: 0, paddingHorizontal: 0 },
+});

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '../../src/domain/time';
 import { performAction, pressControl, renderApp } from '../../test/renderApp';
@@ -18,6 +18,10 @@ it('finalises a check-in in aeroplane mode and syncs within a minute of reconnec
 
   expect(screen.UNSAFE_queryByType(PdfView)).not.toBeNull();
   await pressControl('Close');
+  await performAction(() =>
+    fireEvent(screen.getByLabelText('I’m the owner'), 'valueChange', true),
+  );
+  await pressControl('Go to Home');
   await pressControl(/Not sent/);
   expect(await screen.findByText('Finalised')).toBeOnTheScreen();
   await pressControl('Back');

@@ -7,7 +7,7 @@ import { Button } from '../../src/shared/components/Button';
 import { DiscardSheet } from '../../src/shared/components/DiscardSheet';
 import { Screen } from '../../src/shared/components/Screen';
 import { ScreenHeader } from '../../src/shared/components/ScreenHeader';
-import { useDiscardGuard } from '../../src/shared/hooks/useDiscardGuard';
+import { useLeaveGuard } from '../../src/shared/hooks/useLeaveGuard';
 import { useToast } from '../../src/shared/hooks/useToast';
 import { renderComponent } from '../../test/renderComponent';
 
@@ -26,7 +26,7 @@ function ListScreen() {
 function FormScreen({ isDirty }: { isDirty: boolean }) {
   const navigation = useNavigation();
   const showToast = useToast();
-  const { allowLeaving, discardSheetProps } = useDiscardGuard(isDirty);
+  const { allowLeaving, guardSheetProps } = useLeaveGuard(isDirty);
 
   function saveForm() {
     showToast('Saved');
@@ -37,7 +37,7 @@ function FormScreen({ isDirty }: { isDirty: boolean }) {
   return (
     <Screen header={<ScreenHeader title="Form" onClose={navigation.goBack} />}>
       <Button label="Save" onPress={saveForm} />
-      <DiscardSheet {...discardSheetProps} />
+      <DiscardSheet {...guardSheetProps} />
     </Screen>
   );
 }
@@ -61,7 +61,7 @@ async function pressButton(name: string) {
   await userEvent.press(screen.getByRole('button', { name }));
 }
 
-describe('useDiscardGuard', () => {
+describe('useLeaveGuard', () => {
   it('leaves an unedited form without asking', async () => {
     renderForm({ isDirty: false });
 

@@ -84,8 +84,8 @@ function updateBrandingOnOtherPhone(changes) {
   });
 }
 
-async function confirmOwner() {
-  await pressControl('Back');
+async function confirmOwner(exitName = 'Back') {
+  await pressControl(exitName);
   await performAction(() =>
     fireEvent(screen.getByLabelText('I’m the owner'), 'valueChange', true),
   );
@@ -245,6 +245,41 @@ describe('renter’s step', () => {
     await pressControl('Redo my signature');
 
     expect(await findHeading('Owner’s signature')).toBeOnTheScreen();
+  });
+});
+
+describe('after the renter signs', () => {
+  beforeEach(async () => {
+    await signPad(phone, 'Sign and continue');
+    await switchToFrench();
+    await signPad(phone, 'Accepter et signer');
+  });
+
+  it('asks for the phone back in the renter’s language', async () => {
+    expect(
+      await screen.findByText('C’est signé. Merci de rendre le téléphone.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('keeps Home closed to the renter', async () => {
+    await pressControl('Close');
+
+    expect(screen.getByRole('button', { name: 'Go to Home' })).toBeDisabled();
+    expect(listRoutes().at(-1).name).toBe('Pdf');
+  });
+
+  it('opens Home for the owner', async () => {
+    await confirmOwner('Close');
+
+    await pressControl('Go to Home');
+
+    expect(await findHeading('Today')).toBeOnTheScreen();
+  });
+
+  it('opens Home with no confirmation once the report is sent', async () => {
+    await pressControls('Send to renter', 'Mark as sent', 'Done');
+
+    expect(await findHeading('Today')).toBeOnTheScreen();
   });
 });
 

@@ -7,7 +7,7 @@ interface DiscardSheetProps extends SheetVisibility {
   onConfirm: () => void;
 }
 
-/** Takes the `discardSheetProps` of `useDiscardGuard`. */
+/** Takes the `guardSheetProps` of `useLeaveGuard`. */
 export function DiscardSheet(props: DiscardSheetProps) {
   const { t } = useTranslation();
 

@@ -64,7 +64,7 @@ export function FormScreen({
           <Banner key={index} tone="warning" message={warning} />
         ))}
       </ConfirmSheet>
-      <DiscardSheet {...submission.discardSheetProps} />
+      <DiscardSheet {...submission.guardSheetProps} />
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { useAction } from '../hooks/useAction';
-import { useDiscardGuard } from '../hooks/useDiscardGuard';
+import { useLeaveGuard } from '../hooks/useLeaveGuard';
 import { useStackNavigation } from '../hooks/useStackNavigation';
 import { useToast } from '../hooks/useToast';
 
@@ -24,7 +24,7 @@ export interface FormSubmission {
   dismissWarnings: () => void;
   /** Leaves without saving or asking, as after deleting the record. */
   closeForm: (message: string) => void;
-  discardSheetProps: ReturnType<typeof useDiscardGuard>['discardSheetProps'];
+  guardSheetProps: ReturnType<typeof useLeaveGuard>['guardSheetProps'];
 }
 
 /** Validates, warns, saves and leaves, and guards unsaved edits. Pass the result to `FormScreen`. */
@@ -39,7 +39,7 @@ export function useFormSubmission<Values extends FieldValues, Input, Result>(
 ): FormSubmission {
   const navigation = useStackNavigation();
   const showToast = useToast();
-  const { allowLeaving, discardSheetProps } = useDiscardGuard(
+  const { allowLeaving, guardSheetProps } = useLeaveGuard(
     form.formState.isDirty,
   );
   const [warnings, setWarnings] = useState<string[]>([]);
@@ -74,6 +74,6 @@ export function useFormSubmission<Values extends FieldValues, Input, Result>(
     acceptWarnings: () => validateForm(saveAndLeave),
     dismissWarnings: () => setWarnings([]),
     closeForm,
-    discardSheetProps,
+    guardSheetProps,
   };
 }

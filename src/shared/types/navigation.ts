@@ -72,7 +72,11 @@ export type StackRoutes = {
   /** `reportId` is the check-out's. */
   Comparison: { reportId: string };
   /** Builds the PDF if it does not exist yet, then shows it. */
-  Pdf: { source: PdfSource };
+  Pdf: {
+    source: PdfSource;
+    /** Set when the renter has just signed and may still hold the phone. */
+    renterLanguage?: Language;
+  };
   Addendum: { addendumId: string };
   AddendumForm: { reportId: string };
   AddendumSigning: { reportId: string };

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SignedRecord } from '../../../domain/entities/records';
@@ -21,9 +22,11 @@ import { ScrollableState } from './ScrollableState';
 interface RecordPdfsProps {
   record: SignedRecord;
   initialKind: PdfTarget['kind'];
+  /** Shown under the title. */
+  notice: ReactNode;
 }
 
-export function RecordPdfs({ record, initialKind }: RecordPdfsProps) {
+export function RecordPdfs({ record, initialKind, notice }: RecordPdfsProps) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const isNarrow = useIsNarrowWindow();
@@ -51,6 +54,7 @@ export function RecordPdfs({ record, initialKind }: RecordPdfsProps) {
         )
       }
     >
+      {notice}
       {pdfs.isCheckout && pdfs.isFinalised && (
         <SegmentedControl<PdfTarget['kind']>
           accessibilityLabel={t('reports.pdf.document')}

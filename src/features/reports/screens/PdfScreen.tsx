@@ -3,11 +3,11 @@ import { PrintablePdf } from '../components/PrintablePdf';
 import { StoredPdf } from '../components/StoredPdf';
 
 export function PdfScreen({ route }: ScreenProps<'Pdf'>) {
-  const { source } = route.params;
+  const { source, renterLanguage } = route.params;
 
   return source.kind === 'sample' || source.kind === 'qrLabel' ? (
     <PrintablePdf source={source} />
   ) : (
-    <StoredPdf target={source} />
+    <StoredPdf target={source} renterLanguage={renterLanguage} />
   );
 }

@@ -1,11 +1,10 @@
-import { I18nextProvider } from 'react-i18next';
+import { I18nextProvider, useTranslation } from 'react-i18next';
 
 import { getI18n } from '../../../i18n';
 import type { ReportDetails } from '../../../services/reports/reportService';
-import { useLanguage } from '../../../shared/hooks/useLanguage';
+import { HandBackSheet } from '../../../shared/signature/HandBackSheet';
 import { useSigningFlow } from '../hooks/useSigningFlow';
 import { DeclarationSheet } from './DeclarationSheet';
-import { HandBackSheet } from './HandBackSheet';
 import { OwnerStep } from './OwnerStep';
 import { RenterStep } from './RenterStep';
 import { WitnessStep } from './WitnessStep';
@@ -17,7 +16,8 @@ interface SigningFlowProps {
 
 /** Each step mounts its own pad, so no signer starts with another's strokes. */
 export function SigningFlow({ details, defaultSignerName }: SigningFlowProps) {
-  const ownerLanguage = useLanguage();
+  const { t } = useTranslation();
+  const renterLanguage = details.document.language;
   const { step, openSheet, ...actions } = useSigningFlow(details.document);
 
   return (
@@ -29,7 +29,7 @@ export function SigningFlow({ details, defaultSignerName }: SigningFlowProps) {
           onSign={actions.signAsOwner}
         />
       )}
-      <I18nextProvider i18n={getI18n(details.document.language)}>
+      <I18nextProvider i18n={getI18n(renterLanguage)}>
         {step.signer === 'renter' && (
           <RenterStep
             details={details}
@@ -37,14 +37,25 @@ export function SigningFlow({ details, defaultSignerName }: SigningFlowProps) {
             onStartDeclaration={actions.editDeclaration}
           />
         )}
-        <HandBackSheet
-          visible={openSheet === 'handBack'}
-          ownerLanguage={ownerLanguage}
-          onClose={actions.closeSheet}
-          onLeave={actions.leaveSigning}
-          onSignAgain={actions.showOwnerStep}
-        />
       </I18nextProvider>
+      <HandBackSheet
+        visible={openSheet === 'handBack'}
+        stage="unsigned"
+        renterLanguage={renterLanguage}
+        ownerActions={[
+          {
+            icon: 'clipboard-edit-outline',
+            label: t('signing.handBack.leave'),
+            onPress: actions.leaveSigning,
+          },
+          {
+            icon: 'draw',
+            label: t('signing.handBack.signAgain'),
+            onPress: actions.showOwnerStep,
+          },
+        ]}
+        onClose={actions.closeSheet}
+      />
       {step.signer === 'witness' && (
         <WitnessStep
           details={details}

@@ -2,6 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Language } from '../../../domain/entities/fields';
 import type { ReportDocument } from '../../../domain/entities/report';
 import type { DeclarationValues } from '../../../domain/forms/signingForms';
 import type { SignatureInput } from '../../../services/media/captureService';
@@ -9,6 +10,7 @@ import type { DeclarationInput } from '../../../services/reports/signingService'
 import { useServices } from '../../../shared/contexts';
 import { useStackNavigation } from '../../../shared/hooks/useStackNavigation';
 import { useToast } from '../../../shared/hooks/useToast';
+import type { StackRoutes } from '../../../shared/types/navigation';
 import { useOwnerSignatureReset } from './useOwnerSignatureReset';
 import { useReviewedDocument } from './useReviewedDocument';
 
@@ -48,20 +50,24 @@ export function useSigningFlow(document: ReportDocument) {
     showToast(t('errors.reportChanged'), 'warning');
   });
 
-  function showPdf() {
+  function showPdf(renterLanguage?: Language) {
+    const params: StackRoutes['Pdf'] = {
+      source: { kind: 'report', id: reportId },
+      renterLanguage,
+    };
     isLeavingAllowed.current = true;
     navigation.reset({
       index: 1,
-      routes: [
-        { name: 'Tabs' },
-        { name: 'Pdf', params: { source: { kind: 'report', id: reportId } } },
-      ],
+      routes: [{ name: 'Tabs' }, { name: 'Pdf', params }],
     });
   }
 
   /** After a refusal, the signer can accept the report that is now on screen. */
-  function finishSigning(lock: Promise<void>): Promise<void> {
-    return lock.then(showPdf).finally(restartReview);
+  function finishSigning(
+    lock: Promise<void>,
+    renterLanguage?: Language,
+  ): Promise<void> {
+    return lock.then(() => showPdf(renterLanguage)).finally(restartReview);
   }
 
   return {
@@ -86,6 +92,7 @@ export function useSigningFlow(document: ReportDocument) {
     signAsRenter: (imageBase64: string | null) =>
       finishSigning(
         signing.signAsRenter(reportId, imageBase64, reviewedDocument),
+        document.language,
       ),
     signAsWitness: (input: DeclarationInput) =>
       finishSigning(signing.signDeclaration(reportId, input, reviewedDocument)),

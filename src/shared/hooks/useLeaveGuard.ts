@@ -7,17 +7,17 @@ import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 /**
- * Intercepts leaving the screen while `isDirty`. Render `<DiscardSheet
- * {...discardSheetProps} />`, and call `allowLeaving()` after a successful save.
+ * Intercepts leaving the screen while `isActive`. Pass `guardSheetProps` to a sheet
+ * such as `DiscardSheet`. `allowLeaving()` skips the sheet, as after a successful save.
  */
-export function useDiscardGuard(isDirty: boolean) {
+export function useLeaveGuard(isActive: boolean) {
   const navigation = useNavigation();
   const isLeavingAllowed = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
   );
 
-  usePreventRemove(isDirty, ({ data }) => {
+  usePreventRemove(isActive, ({ data }) => {
     if (isLeavingAllowed.current) {
       navigation.dispatch(data.action);
     } else {
@@ -30,7 +30,7 @@ export function useDiscardGuard(isDirty: boolean) {
     isLeavingAllowed.current = true;
   }
 
-  function discardChanges() {
+  function leaveScreen() {
     if (blockedAction) {
       navigation.dispatch(blockedAction);
     }
@@ -38,10 +38,10 @@ export function useDiscardGuard(isDirty: boolean) {
 
   return {
     allowLeaving,
-    discardSheetProps: {
+    guardSheetProps: {
       visible: blockedAction !== null,
       onClose: () => setBlockedAction(null),
-      onConfirm: discardChanges,
+      onConfirm: leaveScreen,
     },
   };
 }

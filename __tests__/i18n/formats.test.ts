@@ -1,6 +1,10 @@
-import { resolveLanguage } from '../../src/i18n';
-import { formatTimestamp, formatUtcOffset } from '../../src/i18n/dateFormat';
-import { translateZoneName } from '../../src/i18n/domainText';
+import { getTranslator, resolveLanguage } from '../../src/i18n';
+import {
+  formatCalendarDate,
+  formatTimestamp,
+  formatUtcOffset,
+} from '../../src/i18n/dateFormat';
+import { findHandoverHint, translateZoneName } from '../../src/i18n/domainText';
 import {
   formatEighthsDifference,
   formatMoney,
@@ -8,7 +12,7 @@ import {
 
 it.each([
   ['en', '5 June 2027, 10:04'],
-  ['fr', '5 juin 2027, 10:04'],
+  ['fr', '5 juin 2027 à 10:04'],
   ['de', '5. Juni 2027, 10:04'],
 ] as const)(
   'formats a time in %s at the given UTC offset',
@@ -58,4 +62,19 @@ it('translates a default zone name', () => {
 
 it('keeps a zone name that the user typed', () => {
   expect(translateZoneName('Awning', 'de')).toBe('Awning');
+});
+
+it('writes the first of a month as an ordinal in French', () => {
+  expect(formatCalendarDate('2027-02-01', 'date', 'fr')).toBe(
+    '1er février 2027',
+  );
+});
+
+it.each([
+  ['en', 'Pick-up'],
+  ['fr', undefined],
+] as const)('in %s has the check-in hint %s', (language, expectedHint) => {
+  expect(findHandoverHint('checkin', getTranslator(language))).toBe(
+    expectedHint,
+  );
 });

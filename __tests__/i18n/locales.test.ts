@@ -21,3 +21,7 @@ it.each([
 ])('%s has the keys and placeholders of English', (_name, locale) => {
   expect(listPlaceholdersByKey(locale)).toEqual(listPlaceholdersByKey(en));
 });
+
+it('has no breaking space beside French punctuation', () => {
+  expect(JSON.stringify(fr).match(/\S+ [:;?!»%]|« \S+/g)).toBeNull();
+});

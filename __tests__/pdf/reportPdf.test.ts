@@ -41,7 +41,7 @@ describe('first page', () => {
     ['en', 'Fuel 8/8 about 80 L'],
     ['en', 'Deposit €1,500.00 held'],
     ['en', 'Renter · Camille Martin Signed 5 June 2027, 10:15'],
-    ['fr', 'État des lieux de départ Départ · 5 juin 2027, 10:04'],
+    ['fr', 'État des lieux de départ Départ · 5 juin 2027 à 10:04'],
     ['fr', 'Caution 1 500,00 €'],
     ['fr', 'Arrière OK 1 photo'],
     ['de', 'Übergabeprotokoll Abholung · 5. Juni 2027, 10:04'],

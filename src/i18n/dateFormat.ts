@@ -30,6 +30,15 @@ const DAY_FIRST_PATTERNS = {
 
 export type DateStyle = keyof typeof DAY_FIRST_PATTERNS;
 
+const FRENCH_PATTERNS: Record<DateStyle, string> = {
+  ...DAY_FIRST_PATTERNS,
+  shortDayMonthTime: 'D MMM [à] HH:mm',
+  dateTime: 'D MMMM YYYY [à] HH:mm',
+};
+
+/** French writes `1er` for the first of a month, and German puts a full stop after each day. */
+const DAY_TOKENS: Record<Language, string> = { en: 'D', fr: 'Do', de: 'D.' };
+
 export interface DateContext {
   language: Language;
   utcOffsetMinutes: number;
@@ -41,12 +50,12 @@ export function formatTimestamp(
   style: DateStyle,
   { language, utcOffsetMinutes }: DateContext,
 ): string {
-  const pattern = DAY_FIRST_PATTERNS[style];
+  const patterns = language === 'fr' ? FRENCH_PATTERNS : DAY_FIRST_PATTERNS;
   return moment
     .utc(timestamp)
     .add(utcOffsetMinutes, 'minutes')
     .locale(MOMENT_LOCALES[language])
-    .format(language === 'de' ? pattern.replace('D ', 'D. ') : pattern);
+    .format(patterns[style].replace('D', DAY_TOKENS[language]));
 }
 
 /** Formats a `YYYY-MM-DD` date, which has no time zone. */

@@ -1,4 +1,7 @@
+import type { TFunction } from 'i18next';
+
 import { LANGUAGES, type Language } from '../domain/entities/fields';
+import type { ReportType } from '../domain/entities/report';
 import type { Charge } from '../domain/entities/reportEntries';
 import {
   ZONE_REGIONS,
@@ -28,6 +31,17 @@ export function findZoneRegion(name: string): ZoneRegion | undefined {
 export function translateZoneName(name: string, language: Language): string {
   const region = findZoneRegion(name);
   return region ? getTranslator(language)(`domain.zone.${region}`) : name;
+}
+
+/** `Pick-up` or `Return`, to show beside the report's name. Undefined when that name contains it, as in French. */
+export function findHandoverHint(
+  type: ReportType,
+  t: TFunction,
+): string | undefined {
+  const hint = t(`domain.handover.${type}`);
+  return t(`domain.reportType.${type}`).includes(hint.toLowerCase())
+    ? undefined
+    : hint;
 }
 
 export function getFuelLabel(fuelType: FuelType, language: Language): string {

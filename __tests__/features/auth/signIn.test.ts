@@ -71,7 +71,7 @@ describe('the e-mail step', () => {
     );
     await pressControl('Try again');
 
-    expect(screen.getByText('Check your e-mail')).toBeOnTheScreen();
+    expect(screen.getByText('Check your inbox')).toBeOnTheScreen();
   });
 
   it('explains that the phone was revoked', async () => {

@@ -6,6 +6,7 @@ import type { Language } from '../../../domain/entities/fields';
 import type { ReportType } from '../../../domain/entities/report';
 import { joinParts } from '../../../domain/text';
 import { formatCalendarDate } from '../../../i18n/dateFormat';
+import { findHandoverHint } from '../../../i18n/domainText';
 import { Chip } from '../../../shared/components/Chip';
 import {
   DateRangeSheet,
@@ -65,7 +66,7 @@ export function FilterChips({ filters, today, onChange }: FilterChipsProps) {
     return {
       value: reportType,
       label: t(`domain.reportType.${reportType}`),
-      description: t(`domain.handover.${reportType}`),
+      description: findHandoverHint(reportType, t),
     };
   }
 

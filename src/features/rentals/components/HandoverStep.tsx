@@ -6,6 +6,7 @@ import {
 } from '../../../domain/rentalProgress';
 import { findNextHandover, type Handover } from '../../../domain/rentalStatus';
 import { joinParts } from '../../../domain/text';
+import { findHandoverHint } from '../../../i18n/domainText';
 import type { RentalDetails } from '../../../services/rentalService';
 import { useDeviceTime } from '../../../shared/hooks/useDeviceTime';
 import { useIsOverdue } from '../../../shared/hooks/useIsOverdue';
@@ -31,7 +32,7 @@ export function HandoverStep({ details, type, dueAt }: HandoverStepProps) {
       state={isNext ? 'current' : otherState}
       title={joinParts([
         t(`domain.reportType.${type}`),
-        t(`domain.handover.${type}`),
+        findHandoverHint(type, t),
       ])}
       subtitle={formatTime(dueAt, 'shortWeekdayDateTime')}
     >

@@ -35,7 +35,7 @@ export function RentalListScreen() {
               accessibilityLabel={t('rentals.status')}
               options={RENTAL_STATUSES.map(value => ({
                 value,
-                label: t(`domain.rentalStatus.${value}`),
+                label: t(`rentals.filter.${value}`),
               }))}
               value={status}
               onChange={value => selectStatus(value)}

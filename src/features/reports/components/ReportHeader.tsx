@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { joinParts } from '../../../domain/text';
+import { findHandoverHint } from '../../../i18n/domainText';
 import type { ReportDetails } from '../../../services/reports/reportService';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { useStackNavigation } from '../../../shared/hooks/useStackNavigation';
@@ -14,7 +15,7 @@ export function ReportHeader({ details }: { details: ReportDetails }) {
   return (
     <ScreenHeader
       title={t(`domain.reportType.${type}`)}
-      subtitle={joinParts([t(`domain.handover.${type}`), vehicle.name])}
+      subtitle={joinParts([findHandoverHint(type, t), vehicle.name])}
       onBack={navigation.goBack}
       trailing={<RecordStatusPill status={details.report.status} />}
     />

@@ -4,6 +4,7 @@ import {
   MediaUnavailableError,
   RecordNotFoundError,
 } from '../../../domain/errors';
+import type { ButtonAction } from '../../../shared/components/Button';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import type { PdfBuild } from '../hooks/usePdfBuild';
 import { LostFileState } from './LostFileState';
@@ -34,17 +35,21 @@ export function PdfBuildState({ build }: { build: PdfBuild }) {
   if (failure === 'lost') {
     return <LostFileState build={build} />;
   }
+  const retryAction: ButtonAction = {
+    label: t('common.retry'),
+    icon: 'refresh',
+    onPress: build.startBuild,
+  };
+  // The report itself is ready, so the footer's Send is the main action.
+  const isDifferential = build.kind === 'differential';
   return (
     <EmptyState
       illustration={failure === 'failed' ? 'error' : 'offline'}
-      compact={build.kind === 'differential'}
+      compact={isDifferential}
       title={t(`reports.pdf.${failure}.title`)}
       message={t(`reports.pdf.${failure}.message`)}
-      action={{
-        label: t('common.retry'),
-        icon: 'refresh',
-        onPress: build.startBuild,
-      }}
+      action={isDifferential ? undefined : retryAction}
+      secondaryAction={isDifferential ? retryAction : undefined}
     />
   );
 }

@@ -24,10 +24,11 @@ export function PdfPreview({ source }: { source: PdfSource }) {
       <ScrollableState>
         {error instanceof MediaUnavailableError ? (
           <EmptyState
+            compact
             illustration="offline"
             title={t('reports.pdf.notDownloaded.title')}
             message={t(`reports.pdf.notDownloaded.${error.reason}`)}
-            action={{
+            secondaryAction={{
               label: t('common.retry'),
               icon: 'refresh',
               onPress: reloadFile,

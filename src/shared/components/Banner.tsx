@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Theme, Tone } from '../theme/theme';
 import { useTheme, useThemedStyles } from '../theme/ThemeProvider';
@@ -6,6 +6,8 @@ import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
 import { TONE_ICONS } from './toneIcons';
+
+const ICON_SIZE = 20;
 
 interface BannerProps {
   message: string;
@@ -25,10 +27,13 @@ export function Banner({
 }: BannerProps) {
   const { color } = useTheme();
   const styles = useThemedStyles(createStyles);
+  const { fontScale } = useWindowDimensions();
 
   return (
     <View style={[styles.banner, { borderColor: color[tone] }]}>
-      <Icon name={icon} size={20} tone={tone} />
+      <View style={[styles.icon, { height: ICON_SIZE * fontScale }]}>
+        <Icon name={icon} size={ICON_SIZE} tone={tone} />
+      </View>
       <View style={styles.body}>
         {!!title && (
           <AppText variant="bodyStrong" tone={tone}>
@@ -65,6 +70,7 @@ function createStyles({ color, radius, spacing }: Theme) {
       borderRadius: radius.card,
       backgroundColor: color.surface,
     },
+    icon: { justifyContent: 'center' },
     body: { flex: 1, gap: 2 },
     action: {
       alignSelf: 'flex-start',

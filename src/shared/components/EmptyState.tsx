@@ -7,6 +7,7 @@ import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
 import { Illustration, type IllustrationName } from './Illustration';
 
+const MAX_WIDTH = 318;
 const ILLUSTRATION_SIZE = 230;
 const COMPACT_ILLUSTRATION_SIZE = 132;
 const MAX_WINDOW_HEIGHT_FRACTION = 0.275;
@@ -33,14 +34,14 @@ export function EmptyState({
   children,
 }: EmptyStateProps) {
   const styles = useThemedStyles(createStyles);
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const size = Math.min(
     compact ? COMPACT_ILLUSTRATION_SIZE : ILLUSTRATION_SIZE,
     height * MAX_WINDOW_HEIGHT_FRACTION,
   );
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, { maxWidth: MAX_WIDTH * fontScale }]}>
       <View style={styles.illustration}>
         <Illustration name={illustration} size={size} />
       </View>
@@ -54,7 +55,13 @@ export function EmptyState({
       )}
       {children}
       {action && <Button {...action} style={styles.action} />}
-      {secondaryAction && <Button {...secondaryAction} variant="secondary" />}
+      {secondaryAction && (
+        <Button
+          {...secondaryAction}
+          variant="secondary"
+          style={!action && styles.action}
+        />
+      )}
     </View>
   );
 }
@@ -64,7 +71,6 @@ function createStyles({ spacing }: Theme) {
     container: {
       flexGrow: 1,
       width: '100%',
-      maxWidth: 318,
       alignSelf: 'center',
       justifyContent: 'center',
       gap: spacing.md,

@@ -35,7 +35,7 @@ export function KeyValueRow({
         <AppText
           variant={compact ? 'body' : 'bodyStrong'}
           tone={tone}
-          style={styles.value}
+          style={[styles.value, compact && styles.compactValue]}
         >
           {value}
         </AppText>
@@ -74,5 +74,7 @@ function createStyles({ size, spacing }: Theme) {
     },
     label: { flexGrow: 1, flexShrink: 1 },
     value: { flexShrink: 1 },
+    // A wrapped value stays in the table's right-hand column.
+    compactValue: { marginLeft: 'auto' },
   });
 }

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Theme, Tone } from '../theme/theme';
 import { useThemedStyles } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+
+const MIN_TEXT_WIDTH = 110;
 
 interface ListRowProps {
   title: string;
@@ -14,7 +16,7 @@ interface ListRowProps {
   tone?: Tone;
   icon?: IconName;
   leading?: ReactNode;
-  /** Non-interactive content. It wraps under the text when the row is narrow. */
+  /** Wraps under the text when the row is narrow. With `onPress`, it must not be interactive. */
   trailing?: ReactNode;
   /** Interactive content, rendered outside the row's own touch target. */
   control?: ReactNode;
@@ -41,12 +43,13 @@ export function ListRow({
   accessibilityLabel,
 }: ListRowProps) {
   const styles = useThemedStyles(createStyles);
+  const { fontScale } = useWindowDimensions();
   const content = (
     <>
       {icon && <Icon name={icon} tone={tone ?? 'neutral'} />}
       {leading}
       <View style={styles.body}>
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <AppText variant="bodyStrong" tone={tone} numberOfLines={3}>
             {title}
           </AppText>
@@ -101,6 +104,6 @@ function createStyles({ size, spacing }: Theme) {
       columnGap: spacing.sm,
       rowGap: spacing.xs,
     },
-    text: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+    text: { flexGrow: 1, flexShrink: 1 },
   });
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_NAME_LENGTH } from '../../domain/limits';
-import type { Theme } from '../theme/theme';
+import { MAX_CONTROL_FONT_SCALE, type Theme } from '../theme/theme';
 import { useThemedStyles } from '../theme/ThemeProvider';
 import { AppTextInput } from './AppTextInput';
 import { Icon } from './Icon';
@@ -37,6 +37,7 @@ export function SearchField({
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         maxLength={MAX_NAME_LENGTH}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}

@@ -22,12 +22,12 @@ export function SectionHeader({
   const styles = useThemedStyles(createStyles);
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, !action && styles.wrapping]}>
       <AppText role="heading" variant="label" tone={tone} style={styles.text}>
         {title}
       </AppText>
       {!!detail && (
-        <AppText variant="secondary" align="right" style={styles.text}>
+        <AppText variant="secondary" style={styles.text}>
           {detail}
         </AppText>
       )}
@@ -53,8 +53,9 @@ function createStyles({ size, spacing }: Theme) {
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'space-between',
-      gap: spacing.md,
+      columnGap: spacing.md,
     },
+    wrapping: { flexWrap: 'wrap', alignContent: 'center' },
     text: { flexShrink: 1 },
     // The negative margin extends the touch target into the gaps around the header.
     action: {

@@ -2,7 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { estimateTextWidth, findLongestWord } from '../theme/textWidth';
-import type { Theme, Tone } from '../theme/theme';
+import { MAX_CONTROL_FONT_SCALE, type Theme, type Tone } from '../theme/theme';
 import { useTheme, useThemedStyles } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -36,22 +36,37 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>) {
   const theme = useTheme();
   const styles = useThemedStyles(createStyles);
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width } = useWindowDimensions();
+  const labelScale = Math.min(fontScale, MAX_CONTROL_FONT_SCALE);
   // Four labels fit on one line of a narrow phone only at the smaller size.
   const labelVariant =
     useIsNarrowWindow() && options.length > 3 ? 'pill' : 'segment';
+  const rowWidth = options.reduce(
+    (total, option) => total + estimateSegmentWidth(option),
+    0,
+  );
+  // Four segments that overflow a line wrap as two and two, not three and one.
+  const isGrid =
+    options.length === 4 && rowWidth > width - 2 * theme.spacing.gutter;
+
+  function estimateSegmentWidth({ label, icon }: Segment<Value>): number {
+    const labelWidth = estimateTextWidth(
+      findLongestWord(label),
+      labelVariant,
+      theme,
+    );
+    return Math.max(
+      theme.size.touchTarget,
+      (labelWidth + theme.spacing.md) * labelScale +
+        (icon ? theme.size.icon : 0),
+    );
+  }
 
   function renderSegment(option: Segment<Value>) {
     const { label, icon, tone = 'primary' } = option;
     const isSelected = option.value === value;
     const contentTone = isSelected ? 'onPrimary' : 'neutral';
-    const labelWidth =
-      estimateTextWidth(findLongestWord(label), labelVariant, theme) *
-      fontScale;
-    const minWidth = Math.max(
-      theme.size.touchTarget,
-      labelWidth + (icon ? theme.size.icon : 0) + theme.spacing.md,
-    );
+    const minWidth = isGrid ? '50%' : estimateSegmentWidth(option);
 
     return (
       <Touchable
@@ -74,6 +89,7 @@ export function SegmentedControl<Value extends string>({
             variant={labelVariant}
             tone={contentTone}
             align="center"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
             style={styles.label}
           >
             {label}

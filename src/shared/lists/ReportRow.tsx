@@ -14,14 +14,7 @@ export function ReportRow({ report }: { report: ReportSummary }) {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const { openReport } = useReportNavigation();
-  const subtitleLines = [
-    `${t(`domain.reportType.${report.type}`)} · ${report.renterName}`,
-  ];
-  if (report.declarationReason) {
-    subtitleLines.push(
-      t(`domain.renterDidNotSign.${report.declarationReason}`),
-    );
-  }
+  const { declarationReason } = report;
 
   return (
     <Touchable onPress={() => openReport(report)} style={styles.row}>
@@ -29,7 +22,10 @@ export function ReportRow({ report }: { report: ReportSummary }) {
         cover={report.cover}
         thumbnailSize="medium"
         title={report.vehicleName || t('domain.vehicle')}
-        subtitle={subtitleLines.join('\n')}
+        subtitle={`${t(`domain.reportType.${report.type}`)} · ${report.renterName}`}
+        warning={
+          declarationReason && t(`domain.renterDidNotSign.${declarationReason}`)
+        }
         plate={report.plate}
         pill={<ReportStatusPill report={report} />}
       />

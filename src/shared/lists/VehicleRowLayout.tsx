@@ -13,6 +13,8 @@ interface VehicleRowLayoutProps {
   thumbnailSize?: 'medium' | 'large';
   title: string;
   subtitle: string;
+  /** Shown in full under `subtitle`. */
+  warning?: string | null;
   plate: string;
   /** Shown beside the title. */
   time?: string;
@@ -26,6 +28,7 @@ export function VehicleRowLayout({
   thumbnailSize = 'large',
   title,
   subtitle,
+  warning,
   plate,
   time,
   pill,
@@ -45,6 +48,11 @@ export function VehicleRowLayout({
         <AppText variant="secondary" numberOfLines={3}>
           {subtitle}
         </AppText>
+        {!!warning && (
+          <AppText variant="secondary" tone="warning">
+            {warning}
+          </AppText>
+        )}
         <View style={styles.badges}>
           {plate !== '' && <Plate plate={plate} />}
           {pill}

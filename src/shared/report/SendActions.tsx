@@ -7,7 +7,7 @@ import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { ButtonRow } from '../components/ButtonRow';
 import { Notice } from '../components/Notice';
-import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import type { Theme } from '../theme/theme';
 import { useThemedStyles } from '../theme/ThemeProvider';
 import { RenterEmailSheet } from './RenterEmailSheet';
@@ -28,7 +28,7 @@ interface SendActionsProps {
 export function SendActions({ record, sideButton, onDone }: SendActionsProps) {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
-  const isNarrow = useIsNarrowWindow();
+  const isCompact = useIsCompactLayout();
   const sending = useSendToRenter(record);
   const renterName = record.signedContent.renter.fullName;
   const isSent = record.sentAt !== null;
@@ -37,7 +37,7 @@ export function SendActions({ record, sideButton, onDone }: SendActionsProps) {
   const sendButton = (
     <Button
       variant={isRepeat ? 'secondary' : 'primary'}
-      icon={isRepeat || isNarrow ? undefined : 'email-fast-outline'}
+      icon={isRepeat || isCompact ? undefined : 'email-fast-outline'}
       label={isRepeat ? t('reports.send.again') : t('reports.send.action')}
       busy={sending.isSending}
       onPress={sending.sendMail}

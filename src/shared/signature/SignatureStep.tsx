@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../components/Button';
 import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
-import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import { useScrollProps } from '../hooks/useScrollProps';
 import type { Theme } from '../theme/theme';
 import { useTheme, useThemedStyles } from '../theme/ThemeProvider';
@@ -35,7 +35,7 @@ export function SignatureStep({
 }: SignatureStepProps) {
   const styles = useThemedStyles(createStyles);
   const scrollProps = useScrollProps({ gap: useTheme().spacing.md });
-  const isNarrow = useIsNarrowWindow();
+  const isCompact = useIsCompactLayout();
   const { cardProps, submitSignature, isSigning } = useSignature(onSign);
   const lockNotice = <Notice icon="lock-outline" message={lockMessage} />;
 
@@ -56,11 +56,11 @@ export function SignatureStep({
     >
       <ScrollView {...scrollProps} persistentScrollbar>
         {children}
-        {isNarrow && lockNotice}
+        {isCompact && lockNotice}
       </ScrollView>
       <View style={styles.padArea}>
         <SignatureCard {...cardProps} signerName={signerName} />
-        {!isNarrow && lockNotice}
+        {!isCompact && lockNotice}
       </View>
     </Screen>
   );

@@ -11,6 +11,9 @@ export const TONES = [
 /** Each tone is also a key of `theme.color`. */
 export type Tone = (typeof TONES)[number];
 
+/** The limit for text in a control whose width cannot grow with it. */
+export const MAX_CONTROL_FONT_SCALE = 1.3;
+
 const TINT_OPACITY = 0.13;
 
 /** Photos, paper and number plates look the same in both themes. */

@@ -77,6 +77,7 @@ export function CodeForm({
             variant="text"
             label={t('auth.code.changeEmail')}
             onPress={onChangeEmail}
+            style={styles.link}
           />
         )}
       </View>
@@ -88,6 +89,7 @@ function createStyles({ size, spacing }: Theme) {
   return StyleSheet.create({
     form: { gap: spacing.lg, paddingHorizontal: spacing.sm },
     recipient: { marginBottom: spacing.md },
+    link: { paddingHorizontal: 0 },
     links: {
       minHeight: size.touchTarget,
       flexDirection: 'row',

@@ -9,7 +9,7 @@ import { IconButton } from '../../../shared/components/IconButton';
 import { ListRow } from '../../../shared/components/ListRow';
 import { Plate } from '../../../shared/components/Plate';
 import { Sheet } from '../../../shared/components/Sheet';
-import { useIsNarrowWindow } from '../../../shared/hooks/useIsNarrowWindow';
+import { useIsCompactLayout } from '../../../shared/hooks/useIsCompactLayout';
 import { useLanguage } from '../../../shared/hooks/useLanguage';
 import { useSheet } from '../../../shared/hooks/useSheet';
 import { SharePrintButtons } from '../../../shared/report/SharePrintButtons';
@@ -27,7 +27,7 @@ export function QrCodeCard({ vehicle }: { vehicle: Vehicle }) {
   const language = useLanguage();
   const styles = useThemedStyles(createStyles);
   const { height } = useWindowDimensions();
-  const isNarrow = useIsNarrowWindow();
+  const isCompact = useIsCompactLayout();
   const { openSheet, sheetProps } = useSheet();
   const label: PdfSource = { kind: 'qrLabel', vehicleId: vehicle.id, language };
   const { share, print } = usePdfSharing(label);
@@ -41,9 +41,9 @@ export function QrCodeCard({ vehicle }: { vehicle: Vehicle }) {
         subtitle={t('fleet.qr.subtitle')}
         accessibilityLabel={t('fleet.qr.show')}
         onPress={openSheet}
-        chevron={isNarrow}
+        chevron={isCompact}
         control={
-          !isNarrow && (
+          !isCompact && (
             <>
               <IconButton
                 icon="share-variant"

@@ -4,7 +4,7 @@ import { formatCalendarDate } from '../../../i18n/dateFormat';
 import { Chip } from '../../../shared/components/Chip';
 import { IconButton } from '../../../shared/components/IconButton';
 import { TabHeader } from '../../../shared/components/TabHeader';
-import { useIsNarrowWindow } from '../../../shared/hooks/useIsNarrowWindow';
+import { useIsCompactLayout } from '../../../shared/hooks/useIsCompactLayout';
 import { useLanguage } from '../../../shared/hooks/useLanguage';
 import { useStackNavigation } from '../../../shared/hooks/useStackNavigation';
 import { useSyncBadge } from '../../../shared/sync/useSyncBadge';
@@ -14,7 +14,7 @@ export function HomeHeader({ today }: { today: string }) {
   const language = useLanguage();
   const navigation = useStackNavigation();
   const badge = useSyncBadge();
-  const dateStyle = useIsNarrowWindow() ? 'dayMonth' : 'weekdayDayMonth';
+  const dateStyle = useIsCompactLayout() ? 'dayMonth' : 'weekdayDayMonth';
 
   return (
     <TabHeader

@@ -5,7 +5,7 @@ import { AppText } from '../../../shared/components/AppText';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
 import { Thumbnail } from '../../../shared/components/Thumbnail';
-import { useIsNarrowWindow } from '../../../shared/hooks/useIsNarrowWindow';
+import { useIsCompactLayout } from '../../../shared/hooks/useIsCompactLayout';
 import { useStackNavigation } from '../../../shared/hooks/useStackNavigation';
 import { SetupStepRow } from './SetupStepRow';
 
@@ -20,7 +20,7 @@ interface SetupCardProps {
 export function SetupCard({ nextStep, hasDueWork }: SetupCardProps) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const isNarrow = useIsNarrowWindow();
+  const isCompact = useIsCompactLayout();
   const stepActions: Record<SetupStep, () => void> = {
     addVehicle: () => navigation.navigate('VehicleForm'),
     addRental: () => navigation.navigate('RentalForm'),
@@ -29,7 +29,7 @@ export function SetupCard({ nextStep, hasDueWork }: SetupCardProps) {
 
   return (
     <Card>
-      {nextStep !== 'makeReport' && !isNarrow && <Thumbnail size="cover" />}
+      {nextStep !== 'makeReport' && !isCompact && <Thumbnail size="cover" />}
       <AppText role="heading" variant="heading">
         {t('home.setup.title')}
       </AppText>

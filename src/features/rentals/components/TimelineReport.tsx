@@ -32,13 +32,13 @@ export function TimelineReport({ report, isDuplicate }: TimelineReportProps) {
   return (
     <Card onPress={() => openReport(report)} style={styles.card}>
       <View style={styles.body}>
-        <AppText variant="secondaryStrong">
+        <AppText variant="secondaryStrong" style={styles.text}>
           {signedAt
             ? t('rentals.report.signed', { time })
             : t('rentals.report.started', { time })}
         </AppText>
         {declarationReason && (
-          <AppText variant="secondary" tone="warning">
+          <AppText variant="secondary" tone="warning" style={styles.text}>
             {t(`domain.renterDidNotSign.${declarationReason}`)}
           </AppText>
         )}
@@ -65,6 +65,7 @@ function createStyles({ radius, spacing }: Theme) {
       padding: spacing.md,
       borderRadius: radius.field,
     },
+    text: { flexShrink: 1 },
     body: {
       flex: 1,
       flexDirection: 'row',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { SignedRecord } from '../../../domain/entities/records';
 import { joinParts } from '../../../domain/text';
+import { findHandoverHint } from '../../../i18n/domainText';
 import type { PdfTarget } from '../../../services/pdf/pdfTarget';
 import { Button } from '../../../shared/components/Button';
 import { Notice } from '../../../shared/components/Notice';
@@ -10,7 +11,7 @@ import { Pill } from '../../../shared/components/Pill';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
-import { useIsNarrowWindow } from '../../../shared/hooks/useIsNarrowWindow';
+import { useIsCompactLayout } from '../../../shared/hooks/useIsCompactLayout';
 import { useStackNavigation } from '../../../shared/hooks/useStackNavigation';
 import { RecordStatusPill } from '../../../shared/report/RecordStatusPill';
 import { SendActions } from '../../../shared/report/SendActions';
@@ -23,13 +24,13 @@ interface RecordPdfsProps {
   record: SignedRecord;
   initialKind: PdfTarget['kind'];
   /** Shown under the title. */
-  notice: ReactNode;
+  banner: ReactNode;
 }
 
-export function RecordPdfs({ record, initialKind, notice }: RecordPdfsProps) {
+export function RecordPdfs({ record, initialKind, banner }: RecordPdfsProps) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const isNarrow = useIsNarrowWindow();
+  const isCompact = useIsCompactLayout();
   const pdfs = useRecordPdfs(record, initialKind);
   const { target, share } = pdfs;
   const { vehicle } = record.signedContent;
@@ -42,7 +43,7 @@ export function RecordPdfs({ record, initialKind, notice }: RecordPdfsProps) {
           : t('domain.addendum')
       }
       subtitle={joinParts([
-        'type' in record && t(`domain.handover.${record.type}`),
+        'type' in record && findHandoverHint(record.type, t),
         vehicle.name,
       ])}
       onClose={navigation.goBack}
@@ -54,7 +55,7 @@ export function RecordPdfs({ record, initialKind, notice }: RecordPdfsProps) {
         )
       }
     >
-      {notice}
+      {banner}
       {pdfs.isCheckout && pdfs.isFinalised && (
         <SegmentedControl<PdfTarget['kind']>
           accessibilityLabel={t('reports.pdf.document')}
@@ -75,7 +76,7 @@ export function RecordPdfs({ record, initialKind, notice }: RecordPdfsProps) {
   const shareButton = (
     <Button
       variant="secondary"
-      icon={isNarrow ? undefined : 'share-variant-outline'}
+      icon={isCompact ? undefined : 'share-variant-outline'}
       label={t('common.share')}
       disabled={!pdfs.isTargetBuilt}
       busy={share.isRunning}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Language } from '../../../domain/entities/fields';
 import { getTranslator } from '../../../i18n';
 import type { PdfTarget } from '../../../services/pdf/pdfTarget';
-import { Notice } from '../../../shared/components/Notice';
+import { Banner } from '../../../shared/components/Banner';
 import { QueryScreen } from '../../../shared/components/QueryScreen';
 import { useServices } from '../../../shared/contexts';
 import { useLiveQuery } from '../../../shared/hooks/useLiveQuery';
@@ -23,8 +23,8 @@ export function StoredPdf({ target, renterLanguage }: StoredPdfProps) {
   );
   // Sending is the owner's task, so a sent report implies that the owner has the phone.
   const isWithRenter = renterLanguage !== undefined && !query.data?.sentAt;
-  const handBackNotice = isWithRenter && (
-    <Notice
+  const handBackBanner = isWithRenter && (
+    <Banner
       tone="success"
       message={getTranslator(renterLanguage)('signing.handBack.notice')}
     />
@@ -37,7 +37,7 @@ export function StoredPdf({ target, renterLanguage }: StoredPdfProps) {
           <RecordPdfs
             record={record}
             initialKind={target.kind}
-            notice={handBackNotice}
+            banner={handBackBanner}
           />
         )}
       </QueryScreen>

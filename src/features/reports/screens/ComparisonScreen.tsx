@@ -35,7 +35,8 @@ export function ComparisonScreen({
     );
     return joinParts([
       document.vehicle.name,
-      joinParts([...new Set(dates)], '–'),
+      // The period wraps as a whole.
+      joinParts([...new Set(dates)], ' – ').replace(/ /g, '\u00a0'),
     ]);
   }
 

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { joinParts } from '../../../domain/text';
 import type { SignedInDevice } from '../../../services/session/deviceService';
@@ -7,6 +8,7 @@ import { ConfirmSheet } from '../../../shared/components/ConfirmSheet';
 import { ListRow } from '../../../shared/components/ListRow';
 import { Pill } from '../../../shared/components/Pill';
 import { useDeviceTime } from '../../../shared/hooks/useDeviceTime';
+import { useIsCompactLayout } from '../../../shared/hooks/useIsCompactLayout';
 import { useSheet } from '../../../shared/hooks/useSheet';
 
 interface DeviceRowProps {
@@ -18,6 +20,7 @@ interface DeviceRowProps {
 export function DeviceRow({ device, disabled, onSignOut }: DeviceRowProps) {
   const { t } = useTranslation();
   const { formatTime } = useDeviceTime();
+  const isCompact = useIsCompactLayout();
   const { openSheet, sheetProps } = useSheet();
   const { name, isCurrent, createdAt, lastSeenAt } = device;
   const subtitleLines = [
@@ -27,6 +30,19 @@ export function DeviceRow({ device, disabled, onSignOut }: DeviceRowProps) {
       }),
     t('settings.devices.since', { date: formatTime(createdAt, 'shortDate') }),
   ];
+  const accessory = isCurrent ? (
+    <Pill tone="primary" label={t('settings.section.phone')} />
+  ) : (
+    <Button
+      variant="text"
+      tone="danger"
+      label={t('settings.devices.signOut')}
+      accessibilityLabel={`${t('settings.devices.signOut')}, ${name}`}
+      disabled={disabled}
+      onPress={openSheet}
+      style={styles.signOut}
+    />
+  );
 
   return (
     <>
@@ -34,24 +50,10 @@ export function DeviceRow({ device, disabled, onSignOut }: DeviceRowProps) {
         icon="cellphone"
         title={name}
         subtitle={joinParts(subtitleLines, '\n')}
-        trailing={
-          isCurrent && (
-            <Pill tone="primary" label={t('settings.section.phone')} />
-          )
-        }
-        control={
-          !isCurrent && (
-            <Button
-              variant="text"
-              tone="danger"
-              label={t('settings.devices.signOut')}
-              accessibilityLabel={`${t('settings.devices.signOut')}, ${name}`}
-              disabled={disabled}
-              onPress={openSheet}
-            />
-          )
-        }
-      />
+        trailing={!isCompact && accessory}
+      >
+        {isCompact && <View style={styles.accessory}>{accessory}</View>}
+      </ListRow>
       <ConfirmSheet
         destructive
         {...sheetProps}
@@ -63,3 +65,8 @@ export function DeviceRow({ device, disabled, onSignOut }: DeviceRowProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  accessory: { alignItems: 'flex-start', marginTop: 4 },
+  signOut: { paddingHorizontal: 0 },
+});

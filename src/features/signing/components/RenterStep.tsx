@@ -4,7 +4,7 @@ import type { ReportDetails } from '../../../services/reports/reportService';
 import { CardList } from '../../../shared/components/CardList';
 import { ListRow } from '../../../shared/components/ListRow';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
-import { useIsNarrowWindow } from '../../../shared/hooks/useIsNarrowWindow';
+import { useIsCompactLayout } from '../../../shared/hooks/useIsCompactLayout';
 import { useStackNavigation } from '../../../shared/hooks/useStackNavigation';
 import { CommentRow } from './CommentRow';
 import { LanguageChip } from './LanguageChip';
@@ -24,7 +24,7 @@ export function RenterStep({
 }: RenterStepProps) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const isNarrow = useIsNarrowWindow();
+  const isCompact = useIsCompactLayout();
   const { document } = details;
   const name = document.renter.fullName;
 
@@ -34,7 +34,7 @@ export function RenterStep({
         <ScreenHeader
           title={t('signing.renter.title')}
           subtitle={
-            isNarrow ? undefined : t('signing.renter.subtitle', { name })
+            isCompact ? undefined : t('signing.renter.subtitle', { name })
           }
           onBack={navigation.goBack}
           trailing={<LanguageChip reportId={document.reportId} />}

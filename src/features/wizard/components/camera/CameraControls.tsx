@@ -12,13 +12,16 @@ import type { IconName } from '../../../../shared/components/Icon';
 import { IconButton } from '../../../../shared/components/IconButton';
 import { Touchable } from '../../../../shared/components/Touchable';
 import type { Theme } from '../../../../shared/theme/theme';
-import { useThemedStyles } from '../../../../shared/theme/ThemeProvider';
+import {
+  useTheme,
+  useThemedStyles,
+} from '../../../../shared/theme/ThemeProvider';
 import { useCaptureBlocker } from '../../hooks/useCaptureBlocker';
 
 const SHUTTER_SIZE = 78;
 /** Fits the longest word of a label. On a narrow screen the shutter moves left to make room. */
 const MIN_ACTION_WIDTH = 132;
-const MAX_ACTION_FONT_SCALE = 1.15;
+const MAX_ACTION_FONT_SCALE = 1.3;
 
 export interface CameraAction extends ButtonAction {
   trailingIcon?: IconName;
@@ -47,12 +50,17 @@ export function CameraControls({
 }: CameraControlsProps) {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
-  const { fontScale } = useWindowDimensions();
+  const { size, spacing } = useTheme();
+  const { fontScale, width } = useWindowDimensions();
   const blockerMessage = useCaptureBlocker(owner);
   const isBlocked = blockerMessage !== null;
+  const availableWidth =
+    width - 2 * (spacing.gutter + spacing.sm) - size.touchTarget - SHUTTER_SIZE;
   // An equal basis centres the shutter. Yoga would add the free space to unequal `minWidth`s.
-  const flexBasis =
-    MIN_ACTION_WIDTH * Math.min(fontScale, MAX_ACTION_FONT_SCALE);
+  const flexBasis = Math.min(
+    MIN_ACTION_WIDTH * Math.min(fontScale, MAX_ACTION_FONT_SCALE),
+    availableWidth,
+  );
 
   return (
     <View style={styles.panel}>

@@ -1,12 +1,14 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type ScrollView } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { Card } from '../../../../shared/components/Card';
 import { CardList } from '../../../../shared/components/CardList';
 import { Screen } from '../../../../shared/components/Screen';
 import { ZoneMap } from '../../../../shared/components/ZoneMap';
 import { ZoneStatusCounts } from '../../../../shared/report/ZoneStatusCounts';
+import type { Theme } from '../../../../shared/theme/theme';
+import { useThemedStyles } from '../../../../shared/theme/ThemeProvider';
 import { useBlockers } from '../../hooks/useBlockers';
 import { useDraft } from '../../hooks/useDraft';
 import { useWizard } from '../../hooks/useWizard';
@@ -21,6 +23,7 @@ import { ZoneList } from './ZoneList';
 
 export function ReviewStep() {
   const { t } = useTranslation();
+  const styles = useThemedStyles(createStyles);
   const { openStep } = useWizard();
   const document = useDraft(details => details.document);
   const zones = useZones();
@@ -47,8 +50,10 @@ export function ReviewStep() {
         />
       }
     >
-      <Card style={styles.map}>
-        <ZoneMap zones={zones} onPressZone={openZone} />
+      <Card style={styles.mapCard}>
+        <View style={styles.map}>
+          <ZoneMap zones={zones} onPressZone={openZone} />
+        </View>
         <ZoneStatusCounts zones={zones} />
       </Card>
       <BlockerList blockers={blockers} />
@@ -71,7 +76,10 @@ export function ReviewStep() {
   );
 }
 
-const styles = StyleSheet.create({
-  // The map's touch targets need the card's whole width.
-  map: { gap: 0, paddingTop: 0, paddingHorizontal: 0 },
-});
+function createStyles({ spacing }: Theme) {
+  return StyleSheet.create({
+    mapCard: { gap: 0, paddingTop: 0 },
+    // The touch targets need the card's whole width.
+    map: { marginHorizontal: -spacing.card },
+  });
+}

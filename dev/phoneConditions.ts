@@ -1,6 +1,7 @@
 export interface Switches {
   isOffline: boolean;
   isCameraDenied: boolean;
+  isCameraFailing: boolean;
   isLocationDenied: boolean;
   isStorageFull: boolean;
   isVanScratched: boolean;
@@ -21,6 +22,7 @@ export const CONDITIONS_STORAGE_KEY = 'phoneConditions';
 export const DEFAULT_CONDITIONS: PhoneConditions = {
   isOffline: false,
   isCameraDenied: false,
+  isCameraFailing: false,
   isLocationDenied: false,
   isStorageFull: false,
   isVanScratched: false,

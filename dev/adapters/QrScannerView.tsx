@@ -16,10 +16,9 @@ interface Frame {
 
 export function QrScannerView({
   onScan,
-  onError,
   ...viewfinderProps
 }: QrScannerViewProps) {
-  const { isActive } = viewfinderProps;
+  const { isActive, onError } = viewfinderProps;
   const qrFile = useStore(phoneStore, state => state.qrFile);
   const [imageUrl, setImageUrl] = useState(() => buildDrawingUrl('rightSide'));
   const reportError = useEffectEvent(onError);

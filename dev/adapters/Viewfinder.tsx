@@ -1,10 +1,12 @@
 import { useEffect, useEffectEvent } from 'react';
+import { useStore } from 'zustand';
 
 import type { CameraViewProps } from '../../src/interfaces/Camera';
+import { phoneStore } from '../phoneStore';
 
 interface ViewfinderProps extends Pick<
   CameraViewProps,
-  'isActive' | 'isTorchOn' | 'onReady'
+  'isActive' | 'isTorchOn' | 'onReady' | 'onError'
 > {
   imageUrl: string;
   label: string;
@@ -17,14 +19,19 @@ export function Viewfinder({
   isActive,
   isTorchOn,
   onReady,
+  onError,
 }: ViewfinderProps) {
   const reportReady = useEffectEvent(onReady);
+  const reportError = useEffectEvent(onError);
+  const isFailing = useStore(phoneStore, state => state.isCameraFailing);
 
   useEffect(() => {
-    if (isActive) {
+    if (isActive && isFailing) {
+      reportError(new Error('camera unavailable: isCameraFailing is true'));
+    } else if (isActive) {
       reportReady({ hasTorch: true });
     }
-  }, [isActive]);
+  }, [isActive, isFailing]);
 
   return (
     <div

@@ -18,6 +18,12 @@ const SWITCH_ROWS: (RowContentProps & { name: keyof Switches })[] = [
     detail: 'Photos come from the gallery',
   },
   {
+    name: 'isCameraFailing',
+    icon: 'camera-lock-outline',
+    title: 'Camera failure',
+    detail: 'Another app is using the camera',
+  },
+  {
     name: 'isLocationDenied',
     icon: 'map-marker-off-outline',
     title: 'Location denied',

@@ -42,9 +42,13 @@ describeInLanguages(() => {
       t('fleet.starter.hint'),
     );
     await phone.pressControl(t('fleet.starter.add', { count: 20 }));
+    await phone.page
+      .getByText(t('fleet.starter.added', { count: 20 }))
+      .last()
+      .waitFor();
     await phone.captureScreenAt(
       'vehicle-equipment',
-      t('fleet.starter.added', { count: 20 }),
+      t('fleet.starter.item.gasBottle'),
     );
     await phone.pressControl(new RegExp(t('fleet.starter.item.campingChairs')));
     await phone.captureScreenAt(

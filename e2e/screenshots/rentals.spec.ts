@@ -35,6 +35,8 @@ describeInLanguages(() => {
     await phone.captureScreenAt('rental-form', 'Jonas Weber');
     await phone.pressControl(new RegExp(`^${t('domain.handover.checkout')},`));
     await phone.captureScreenAt('rental-form-date', t('common.done'));
+    await phone.pressControl(/^\d\d:\d\d$/, 'radio');
+    await phone.captureScreen('rental-form-time');
     await phone.pressControl(t('common.done'));
     await phone.pressControl(t('rentals.rates.own'), 'switch');
     await phone.captureScreenAt(
@@ -44,7 +46,10 @@ describeInLanguages(() => {
     await phone.pressControl(t('rentals.form.save'));
     await phone.captureScreenAt('rental-form-warnings', t('common.saveAnyway'));
     await phone.pressControl(t('common.saveAnyway'));
-    await phone.captureScreenAt('rental-planned', t('rentals.form.saved'));
+    await phone.captureScreenAt(
+      'rental-planned',
+      t('rentals.action.start.checkin'),
+    );
     await phone.pressControl(t('rentals.cancel.action'));
     await phone.captureScreenAt('rental-cancel', t('rentals.cancel.confirm'));
     await phone.pressControl(t('rentals.cancel.confirm'));
@@ -87,12 +92,12 @@ describeInLanguages(() => {
       'rentals-planned',
       t('rentals.dayCount', { count: 7 }),
     );
-    await phone.pressControl(t('domain.rentalStatus.active'), 'radio');
+    await phone.pressControl(t('rentals.filter.active'), 'radio');
     await phone.captureScreenAt(
       'rentals-none-active',
       t('rentals.empty.active.title'),
     );
-    await phone.pressControl(t('domain.rentalStatus.closed'), 'radio');
+    await phone.pressControl(t('rentals.filter.closed'), 'radio');
     await phone.pressControl(/Camille Martin/);
     await phone.captureScreenAt('rental-closed', t('domain.comparison'));
     await phone.pressControl(t('rentals.delete.action'));

@@ -2,31 +2,16 @@ import type { Locator } from '@playwright/test';
 
 import { API_PROXY_PATH, PDF_RENDERER_PATH } from '../../dev/routes';
 import { getTranslator } from '../../src/i18n';
+import { openReport } from '../support/draftSteps';
 import { describeInLanguages, expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
+import { getButton } from '../support/reportSteps';
 
-function getButton({ page }: Phone, name: string): Locator {
-  return page.getByRole('button', { name }).filter({ visible: true }).last();
-}
-
-function getText({ page }: Phone, text: string): Locator {
-  return page.getByText(text, { exact: true }).filter({ visible: true }).last();
-}
-
-async function openReport(phone: Phone, rowText: string): Promise<void> {
-  const name = getTranslator(phone.language)('domain.tab.history');
-  await phone.page.getByRole('tab', { name }).click();
-  await getButton(phone, rowText).click();
-}
-
-/** Waits for `text`, scrolls it to the top and captures the screen. */
-async function captureAt(
-  phone: Phone,
-  text: string,
-  name: string,
-): Promise<void> {
-  await getText(phone, text).evaluate(element => element.scrollIntoView());
-  await phone.captureScreen(name);
+/** It is at the centre of a report's zone map. */
+function getRoofIcon({ page, language }: Phone): Locator {
+  const t = getTranslator(language);
+  const name = `${t('domain.zone.roof')}, ${t('domain.zoneStatus.ok')}`;
+  return page.getByRole('img', { name, exact: true });
 }
 
 async function capturePdf(phone: Phone, name: string): Promise<void> {
@@ -87,50 +72,56 @@ describeInLanguages(() => {
     });
 
     await openReport(phone, `${t('domain.reportType.checkout')} · Camille`);
-    await captureAt(phone, t('domain.reportStatus.finalised'), 'report');
-    await captureAt(phone, t('reports.openRental'), 'report-zones');
-    await captureAt(phone, t('pdf.rates.title'), 'report-deposit');
-    await captureAt(phone, 'Sophie Laurent', 'report-evidence');
+    await phone.captureScreen('report', getRoofIcon(phone));
+    await phone.captureScreenAt('report-zones', 'Scuffed mirror cover');
+    await phone.captureScreenAt('report-deposit', t('domain.depositHeld'));
+    await phone.captureScreenAt(
+      'report-evidence',
+      t('pdf.evidence.fingerprint'),
+    );
 
-    await getButton(phone, t('reports.addenda.add')).click();
-    await getButton(phone, t('addenda.reviewAndSign')).click();
+    await phone.pressButton(t('reports.addenda.add'));
+    await phone.pressButton(t('addenda.reviewAndSign'));
     await phone.captureScreen('addendum-form-error');
     await page
       .getByLabel(t('addenda.text.label'))
       .fill('Crack in the left rear light, seen after washing.');
     await page.getByLabel(t('addenda.odometer.label')).fill('45 680');
-    await getButton(phone, t('addenda.zone.label')).click();
+    await phone.pressButton(t('addenda.zone.label'));
     await page.getByRole('radio', { name: t('domain.zone.rear') }).click();
-    await getButton(phone, t('addenda.photos.add')).click();
-    await getButton(phone, t('wizard.camera.takePhoto')).click();
-    await getButton(phone, t('common.done')).click();
-    await expect(getText(phone, t('addenda.photos.hint'))).toBeVisible();
-    await captureAt(phone, t('addenda.introduction'), 'addendum-form');
-    await getButton(phone, t('addenda.reviewAndSign')).click();
+    await phone.pressButton(t('addenda.photos.add'));
+    await phone.pressButton(t('wizard.camera.takePhoto'));
+    await phone.pressButton(t('common.done'));
+    await expect(page.getByText(t('addenda.photos.hint'))).toBeVisible();
+    await phone.captureScreenAt('addendum-form', t('addenda.introduction'));
+    await phone.pressButton(t('addenda.reviewAndSign'));
     await phone.drawSignature('Sophie Laurent');
     await phone.captureScreen('addendum-signing');
-    await getButton(phone, t('addenda.signing.sign')).click();
+    await phone.pressButton(t('addenda.signing.sign'));
     await expect(getButton(phone, t('common.share'))).toBeVisible();
-    await getButton(phone, t('common.close')).click();
-    await captureAt(phone, t('domain.odometer'), 'report-addenda');
-    await getButton(phone, 'Crack in the left rear light').click();
-    await captureAt(phone, t('domain.addendum'), 'addendum');
-    await getButton(phone, t('common.back')).click();
+    await phone.pressButton(t('common.close'));
+    await phone.captureScreenAt('report-addenda', t('reports.addenda.title'));
+    await phone.pressButton('Crack in the left rear light');
+    await phone.captureScreenAt('addendum', t('domain.addendum'));
+    await phone.pressButton(t('common.back'));
 
-    await getButton(phone, t('domain.comparison')).click();
-    await captureAt(phone, t('domain.reportStatus.signed'), 'comparison');
-    await captureAt(phone, t('domain.deposit'), 'comparison-deposit');
-    await getText(phone, t('reports.pdf.title')).click();
+    await phone.pressButton(t('domain.comparison'));
+    await phone.captureScreenAt('comparison', t('reports.driven'));
+    await phone.captureScreenAt('comparison-deposit', t('domain.toReturn'));
+    await phone.pressControl(t('reports.pdf.title'));
     await capturePdf(phone, 'pdf-preview');
-    await getButton(phone, t('reports.send.action')).click();
-    await captureAt(phone, t('reports.send.emailTitle'), 'pdf-email');
+    await phone.pressButton(t('reports.send.action'));
+    await phone.captureScreenAt('pdf-email', t('reports.send.emailTitle'));
     await page
       .getByLabel(t('reports.send.emailLabel'))
       .fill('camille.martin@example.com');
     await phone.readShare(getButton(phone, t('reports.send.saveAndSend')));
-    await captureAt(phone, t('reports.send.markAsSent'), 'pdf-confirm-sent');
-    await getButton(phone, t('reports.send.markAsSent')).click();
-    await captureAt(phone, t('common.done'), 'pdf-sent');
+    await phone.captureScreenAt(
+      'pdf-confirm-sent',
+      t('reports.send.markAsSent'),
+    );
+    await phone.pressButton(t('reports.send.markAsSent'));
+    await phone.captureScreenAt('pdf-sent', t('common.done'));
   });
 
   test('PDF states and long text', async ({ phone, launchPhone, t }) => {
@@ -154,9 +145,9 @@ describeInLanguages(() => {
       });
     });
     await openReport(phone, 'Maximiliane');
-    await captureAt(phone, t('domain.reportStatus.signed'), 'report-long-text');
-    await getButton(phone, t('reports.pdf.create')).click();
-    await captureAt(phone, t('reports.pdf.failed.title'), 'pdf-failed');
+    await phone.captureScreen('report-long-text', getRoofIcon(phone));
+    await phone.pressButton(t('reports.pdf.create'));
+    await phone.captureScreenAt('pdf-failed', t('reports.pdf.failed.title'));
 
     const otherPhone = await launchPhone();
     const mediaPath = `${API_PROXY_PATH}/media/*`;
@@ -168,27 +159,32 @@ describeInLanguages(() => {
     );
     await otherPhone.signIn();
     await openReport(otherPhone, 'Camille');
-    await captureAt(otherPhone, t('reports.draft.continue'), 'report-draft');
-    await getButton(otherPhone, t('common.back')).click();
+    await otherPhone.captureScreenAt(
+      'report-draft',
+      t('reports.draft.continue'),
+    );
+    await otherPhone.pressButton(t('common.back'));
 
-    await getButton(otherPhone, 'Maximiliane').click();
-    await captureAt(otherPhone, t('pdf.zones'), 'report-not-downloaded');
-    await getButton(otherPhone, t('reports.pdf.create')).click();
-    await expect(
-      getText(otherPhone, t('reports.pdf.signedElsewhere')),
-    ).toBeVisible();
-    await otherPhone.captureScreen('pdf-other-phone');
-    await getButton(otherPhone, t('reports.pdf.create')).click();
-    await captureAt(otherPhone, t('reports.pdf.lost.title'), 'pdf-lost-photo');
-    await getButton(otherPhone, t('reports.pdf.lost.action')).click();
+    await otherPhone.pressButton('Maximiliane');
+    await otherPhone.captureScreenAt('report-not-downloaded', t('pdf.zones'));
+    await otherPhone.pressButton(t('reports.pdf.create'));
+    await otherPhone.captureScreenAt(
+      'pdf-other-phone',
+      t('reports.pdf.signedElsewhere'),
+    );
+    await otherPhone.pressButton(t('reports.pdf.create'));
+    await otherPhone.captureScreenAt(
+      'pdf-lost-photo',
+      t('reports.pdf.lost.title'),
+    );
+    await otherPhone.pressButton(t('reports.pdf.lost.action'));
     await otherPhone.captureScreen('pdf-lost-photo-confirm');
     // A request that never completes keeps the progress on screen.
     await otherPhone.page.route(PDF_RENDERER_PATH, () => undefined);
-    await getButton(otherPhone, t('reports.pdf.create')).click();
-    await captureAt(
-      otherPhone,
-      t('reports.pdf.layingOutPages'),
+    await otherPhone.pressButton(t('reports.pdf.create'));
+    await otherPhone.captureScreenAt(
       'pdf-progress',
+      t('reports.pdf.layingOutPages'),
     );
   });
 });

@@ -47,6 +47,16 @@ describeInLanguages(() => {
       t('signing.renter.changeLanguage', { language: '' }),
     );
     await phone.captureScreen('signing-language');
+    await phone.pressButton(t('common.dismiss'));
+
+    await phone.drawSignature('Maximiliane');
+    await phone.pressButton(t('signing.renter.submit'));
+    await expect(
+      page.getByRole('document', { name: 'PDF' }).locator('canvas').first(),
+    ).toBeVisible({ timeout: 180_000 });
+    await phone.captureScreen('signing-finished');
+    await phone.pressControl(t('common.close'));
+    await phone.captureScreen('signing-finished-hand-back');
   });
 
   test('check-out settlement and signatures', async ({ phone, t }) => {

@@ -1,10 +1,7 @@
-import type { Page } from '@playwright/test';
-
+import { MAX_PHOTO_COUNT } from '../../src/domain/limits';
+import { openDraft } from '../support/draftSteps';
 import { describeInLanguages, expect, test } from '../support/fixtures';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name }).first();
-}
+import { getButton } from '../support/reportSteps';
 
 describeInLanguages(() => {
   test('check-out', async ({ phone, t }) => {
@@ -23,7 +20,7 @@ describeInLanguages(() => {
       });
     });
     await phone.setConditions({ isVanScratched: true });
-    await getButton(page, 'Horizon 600').click();
+    await openDraft(phone, 'checkout');
     const odometer = page.getByRole('textbox', { name: t('domain.odometer') });
     await odometer.fill('44900');
     await phone.captureScreen('wizard-readings-error');
@@ -32,14 +29,14 @@ describeInLanguages(() => {
 
     await phone.pressControl(t('wizard.readings.start'));
     await phone.pressControl(t('wizard.confirm.ok'));
-    await expect(getButton(page, t('wizard.confirm.unchanged'))).toBeVisible();
+    await expect(getButton(phone, t('wizard.confirm.unchanged'))).toBeVisible();
     await phone.captureScreen('wizard-camera-known-damage');
-    await getButton(page, t('wizard.camera.details')).click();
+    await phone.pressButton(t('wizard.camera.details'));
     await phone.captureScreen('wizard-details-known-damage');
     await phone.pressControl(t('wizard.goToStep'));
     await phone.captureScreen('wizard-steps');
 
-    await getButton(page, t('domain.zone.rear')).click();
+    await phone.pressButton(t('domain.zone.rear'));
     await phone.pressControl(t('wizard.camera.takePhoto'));
     await phone.captureScreen('wizard-camera');
     await phone.pressControl(t('wizard.camera.takePhoto'));
@@ -50,19 +47,18 @@ describeInLanguages(() => {
       .getByRole('textbox', { name: t('wizard.details.note') })
       .fill('Scratch on the right door, about 12 cm, through the paint.');
     await phone.captureScreen('wizard-details');
-    await getButton(page, 'Levelling ramps').click();
+    await phone.pressButton(/^Levelling ramps/);
     await page
       .getByRole('radio', { name: t('domain.equipmentState.missing') })
       .click();
-    await getButton(
-      page,
-      t('wizard.addPhotoOf', { name: 'Levelling ramps' }),
-    ).scrollIntoViewIfNeeded();
-    await phone.captureScreen('wizard-details-equipment');
+    await phone.captureScreen(
+      'wizard-details-equipment',
+      getButton(phone, t('wizard.addPhotoOf', { name: 'Levelling ramps' })),
+    );
 
     await phone.setConditions({ isOffline: true });
     await phone.pressControl(t('wizard.goToStep'));
-    await getButton(page, t('domain.zone.interiorCab')).click();
+    await phone.pressButton(t('domain.zone.interiorCab'));
     for (const region of ['interiorCab', 'livingArea', 'tyres'] as const) {
       await expect(
         page.getByRole('heading', { name: t(`domain.zone.${region}`) }),
@@ -72,9 +68,11 @@ describeInLanguages(() => {
     }
     await phone.pressControl(t('wizard.review.sign'));
     await phone.captureScreen('wizard-review');
-    await getButton(page, t('wizard.delete.action')).scrollIntoViewIfNeeded();
-    await phone.captureScreen('wizard-review-zones');
-    await getButton(page, t('domain.remarks')).click();
+    await phone.captureScreen(
+      'wizard-review-zones',
+      getButton(phone, t('wizard.delete.action')),
+    );
+    await phone.pressButton(t('domain.remarks'));
     await phone.captureScreen('wizard-remarks');
   });
 
@@ -106,23 +104,23 @@ describeInLanguages(() => {
         damageNotes: { roof: '' },
       });
     });
-    await getButton(page, 'Grand California').click();
+    await openDraft(phone, 'checkin');
     await phone.pressControl(t('wizard.review.sign'));
     await phone.captureScreen('wizard-odometer-warning');
 
     await phone.pressControl(t('wizard.odometerWarning.correct'));
     await phone.pressControl(t('wizard.readings.addDashboardPhoto'));
     await phone.pressControl(t('wizard.camera.takePhoto'));
-    await expect(
-      getButton(page, t('wizard.camera.markOrRemove')),
-    ).toBeVisible();
+    await expect(page.getByText(t('wizard.camera.markOrRemove'))).toBeVisible();
     await phone.captureScreen('wizard-dashboard-camera');
     await phone.pressControl(t('common.done'));
     await phone.captureScreen('wizard-readings-electric');
     await phone.pressControl(t('common.retry'));
-    await getButton(page, t('wizard.delete.action')).scrollIntoViewIfNeeded();
-    await phone.captureScreen('wizard-readings-levels');
-    await getButton(page, t('domain.deposit')).click();
+    await phone.captureScreen(
+      'wizard-readings-levels',
+      getButton(phone, t('wizard.delete.action')),
+    );
+    await phone.pressButton(t('domain.deposit'));
     await phone.captureScreen('wizard-deposit');
     await phone.pressControl(t('common.done'));
     await phone.pressControl(t('wizard.delete.action'));
@@ -133,13 +131,44 @@ describeInLanguages(() => {
     const front = t('domain.zone.front');
     for (const [name, conditions] of [
       ['wizard-storage-full', { isStorageFull: true }],
-      ['wizard-camera-denied', { isStorageFull: false, isCameraDenied: true }],
+      ['wizard-camera-failed', { isStorageFull: false, isCameraFailing: true }],
+      [
+        'wizard-camera-denied',
+        { isCameraFailing: false, isCameraDenied: true },
+      ],
     ] as const) {
       await phone.setConditions(conditions);
-      await getButton(page, front).click();
+      await phone.pressControl(`${front}, ${t('domain.zoneStatus.ok')}`);
       await phone.pressControl(t('wizard.addPhotoOf', { name: front }));
       await phone.captureScreen(name);
       await phone.pressControl(t('common.back'));
     }
+  });
+
+  test('photo limit', async ({ phone, t }) => {
+    await phone.signIn();
+    await phone.setConditions({ isOffline: true });
+    await phone.seed(async (seeder, photoCount) => {
+      const { photos, reports } = seeder.services;
+      const reportId = await seeder.addDraft(
+        await seeder.addRental(),
+        'checkin',
+      );
+      const { document } = await reports.getReport(reportId);
+      const zoneEntryId = document.zoneEntries[0]!.id;
+      for (let index = document.photos.length; index < photoCount; index++) {
+        await photos.addPhoto(
+          { kind: 'draft', reportId },
+          { kind: 'zone', zoneEntryId },
+          await seeder.createPhotoFile('front'),
+        );
+      }
+    }, MAX_PHOTO_COUNT);
+    const front = t('domain.zone.front');
+    await openDraft(phone, 'checkin');
+    await phone.pressControl(`${front}, ${t('domain.zoneStatus.ok')}`);
+    await phone.pressControl(t('wizard.addPhotoOf', { name: front }));
+    await expect(phone.page.getByRole('alert')).toBeVisible();
+    await phone.captureScreen('wizard-photo-limit');
   });
 });

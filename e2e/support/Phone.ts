@@ -146,16 +146,15 @@ export class Phone {
   }
 
   /** Waits for the last visible element that reads `text`, and scrolls to it first. */
-  async captureScreenAt(name: string, text: string): Promise<void> {
-    await this.page
+  captureScreenAt(name: string, text: string): Promise<void> {
+    const anchor = this.page
       .getByText(text, { exact: true })
       .filter({ visible: true })
-      .last()
-      .scrollIntoViewIfNeeded();
-    await this.captureScreen(name);
+      .last();
+    return this.captureScreen(name, anchor);
   }
 
-  captureScreen(name: string): Promise<void> {
-    return captureScreen(this.page, name, this.language);
+  captureScreen(name: string, anchor?: Locator): Promise<void> {
+    return captureScreen(this.page, name, this.language, anchor);
   }
 }

@@ -1,5 +1,10 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, type Page, type ViewportSize } from '@playwright/test';
+import {
+  expect,
+  type Locator,
+  type Page,
+  type ViewportSize,
+} from '@playwright/test';
 
 import type { Language } from '../../src/domain/entities/fields';
 import { writeOutputFile } from './files';
@@ -38,15 +43,22 @@ const IDLE_TIMEOUT_MS = 2000;
 /**
  * Writes `<name>.<language>-<variant>.png` for each variant. Languages
  * other than English use the small phone only, where long words overflow first.
+ * Each variant has its own layout, so `anchor` is scrolled into view in each.
  */
 export async function captureScreen(
   page: Page,
   name: string,
   language: Language,
+  anchor?: Locator,
 ): Promise<void> {
+  await anchor?.waitFor();
   for (const variant of language === 'en' ? ENGLISH_VARIANTS : [SMALL]) {
     const fileName = `${name}.${language}-${variant.name}.png`;
     await applyVariant(page, variant);
+    if (anchor) {
+      await anchor.scrollIntoViewIfNeeded();
+      await waitUntilIdle(page);
+    }
     await writeOutputFile(fileName, await page.screenshot());
     // A soft assertion lets the test write its remaining screens before it fails.
     expect

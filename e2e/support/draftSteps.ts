@@ -12,6 +12,15 @@ export function openDraft(phone: Phone, type: ReportType): Promise<void> {
   return phone.pressButton(getTranslator(phone.language)(`home.draft.${type}`));
 }
 
+/** From any tab, opens the last row of History that contains `rowText`. */
+export async function openReport(phone: Phone, rowText: string): Promise<void> {
+  await phone.pressControl(
+    getTranslator(phone.language)('domain.tab.history'),
+    'tab',
+  );
+  await phone.pressButton(rowText);
+}
+
 export function startSigning(phone: Phone): Promise<void> {
   return phone.pressControl(
     getTranslator(phone.language)('wizard.review.sign'),

@@ -3,7 +3,7 @@ import { test as base, expect, type BrowserContext } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { API_PROXY_PATH } from '../../dev/routes';
-import type { Language } from '../../src/domain/entities/fields';
+import { LANGUAGES, type Language } from '../../src/domain/entities/fields';
 import { getTranslator } from '../../src/i18n';
 import { listPhotoPaths } from './files';
 import { Phone } from './Phone';
@@ -77,9 +77,9 @@ export const test = base.extend<PhoneOptions & PhoneFixtures>({
   phone: async ({ launchPhone }, provide) => provide(await launchPhone()),
 });
 
-/** Declares the tests once in English and once in German, tagged `@en` and `@de`. */
+/** Declares the tests once for each language, tagged `@en`, `@fr` and `@de`. */
 export function describeInLanguages(declareTests: () => void): void {
-  for (const language of ['en', 'de'] as const) {
+  for (const language of LANGUAGES) {
     test.describe(language, { tag: `@${language}` }, () => {
       test.use({ language });
       declareTests();

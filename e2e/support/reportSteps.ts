@@ -1,7 +1,8 @@
-/** What an owner does on the English screens, from the first wizard step to the sent mail. */
+/** What an owner does, from the first wizard step to the sent mail. The wizard steps need English. */
 import type { Locator } from '@playwright/test';
 
 import { ZONE_REGIONS } from '../../src/domain/entities/vehicle';
+import { getTranslator } from '../../src/i18n';
 import { texts } from '../../src/i18n/texts';
 import { expect } from './fixtures';
 import type { Phone } from './Phone';
@@ -56,8 +57,11 @@ export async function signAndSendReport(phone: Phone): Promise<Buffer[]> {
 }
 
 export async function waitUntilSynced(phone: Phone): Promise<void> {
-  await phone.page.getByRole('tab', { name: 'Home' }).click();
-  await expect(getButton(phone, 'Sync log, Synced')).toBeVisible({
+  const t = getTranslator(phone.language);
+  await phone.pressControl(t('domain.tab.home'), 'tab');
+  await expect(
+    getButton(phone, `${t('sync.title')}, ${t('sync.badge.synced')}`),
+  ).toBeVisible({
     timeout: 60_000,
   });
 }

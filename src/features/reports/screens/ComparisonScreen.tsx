@@ -35,7 +35,7 @@ export function ComparisonScreen({
     );
     return joinParts([
       document.vehicle.name,
-      // The period wraps as a whole.
+      // Non-breaking spaces keep each date on one line.
       joinParts([...new Set(dates)], ' – ').replace(/ /g, '\u00a0'),
     ]);
   }

@@ -4,11 +4,13 @@ import {
   renderHook,
   screen,
 } from '@testing-library/react-native';
+import { createRef } from 'react';
 import { Keyboard, Modal } from 'react-native';
 
 import { ConfirmSheet } from '../../src/shared/components/ConfirmSheet';
 import { OptionSheet } from '../../src/shared/components/OptionSheet';
 import { Sheet } from '../../src/shared/components/Sheet';
+import { TextField } from '../../src/shared/components/TextField';
 import { useSheet } from '../../src/shared/hooks/useSheet';
 import { renderComponent } from '../../test/renderComponent';
 
@@ -69,6 +71,34 @@ describe('ConfirmSheet', () => {
 
     expect(onClose).toHaveBeenCalledTimes(1);
     expect(onConfirm).not.toHaveBeenCalled();
+  });
+});
+
+describe('an autofocused field in a sheet', () => {
+  function renderField() {
+    const inputRef = createRef();
+    renderComponent(
+      <Sheet visible title="Signer" onClose={jest.fn()}>
+        <TextField ref={inputRef} autoFocus label="Name" />
+      </Sheet>,
+    );
+    emitModalEvent('show');
+    return jest.spyOn(inputRef.current, 'focus').mockClear();
+  }
+
+  it('requests no focus while the sheet enters', () => {
+    const focusSpy = renderField();
+
+    expect(screen.getByLabelText('Name')).toHaveProp('autoFocus', false);
+    expect(focusSpy).not.toHaveBeenCalled();
+  });
+
+  it('takes the focus after the sheet has entered', () => {
+    const focusSpy = renderField();
+
+    finishAnimations();
+
+    expect(focusSpy).toHaveBeenCalledTimes(1);
   });
 });
 

@@ -1,6 +1,7 @@
-import type { Ref } from 'react';
+import { useImperativeHandle, useRef, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
+import { useAutoFocus } from '../hooks/useAutoFocus';
 import type { Theme } from '../theme/theme';
 import { useTheme, useThemedStyles } from '../theme/ThemeProvider';
 
@@ -9,12 +10,22 @@ export interface AppTextInputProps extends TextInputProps {
 }
 
 /** A themed input without a box. Its parent is a row that shows the focus state. */
-export function AppTextInput({ style, ...inputProps }: AppTextInputProps) {
+export function AppTextInput({
+  ref,
+  autoFocus,
+  style,
+  ...inputProps
+}: AppTextInputProps) {
   const { color, isDark } = useTheme();
   const styles = useThemedStyles(createStyles);
+  const inputRef = useRef<TextInput>(null);
+  const hasNativeAutoFocus = useAutoFocus(inputRef, autoFocus);
+  useImperativeHandle(ref, () => inputRef.current!, []);
 
   return (
     <TextInput
+      ref={inputRef}
+      autoFocus={hasNativeAutoFocus}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       placeholderTextColor={color.onSurfaceVariant}
       cursorColor={color.primary}

@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SheetEnteredContext } from '../hooks/useAutoFocus';
 import { useSheetDrag } from '../hooks/useSheetDrag';
 import type { SheetVisibility } from '../hooks/useSheetResult';
 import { useSheetTransition } from '../hooks/useSheetTransition';
@@ -27,7 +28,10 @@ export function Sheet({ visible, onClose, onClosed, ...slots }: SheetProps) {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const { progress, modalProps } = useSheetTransition(visible, onClosed);
+  const { progress, hasEntered, modalProps } = useSheetTransition(
+    visible,
+    onClosed,
+  );
   const { dragOffset, panHandlers } = useSheetDrag(onClose);
   const slideOffset = progress.interpolate({
     inputRange: [0, 1],
@@ -72,12 +76,14 @@ export function Sheet({ visible, onClose, onClosed, ...slots }: SheetProps) {
             { paddingBottom: insets.bottom, transform },
           ]}
         >
-          <SheetContent
-            {...slots}
-            isClosing={!visible}
-            onClose={onClose}
-            panHandlers={panHandlers}
-          />
+          <SheetEnteredContext value={hasEntered}>
+            <SheetContent
+              {...slots}
+              isClosing={!visible}
+              onClose={onClose}
+              panHandlers={panHandlers}
+            />
+          </SheetEnteredContext>
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>

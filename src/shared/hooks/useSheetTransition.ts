@@ -14,6 +14,7 @@ export function useSheetTransition(visible: boolean, onClosed?: () => void) {
   const progress = useAnimatedValue(0);
   const isMotionReduced = useReducedMotion();
   const [isPresented, setIsPresented] = useState(false);
+  const [hasEntered, setHasEntered] = useState(false);
   const isOpen = visible || isPresented;
   const wasOpen = useRef(false);
   // iOS dismisses asynchronously and then emits `onDismiss`. Android emits no such event.
@@ -31,8 +32,9 @@ export function useSheetTransition(visible: boolean, onClosed?: () => void) {
       duration,
       useNativeDriver: true,
     }).start(({ finished }) => {
-      if (finished && !visible) {
-        setIsPresented(false);
+      if (finished) {
+        setHasEntered(visible);
+        setIsPresented(visible);
       }
     });
   }, [visible, isPresented, isMotionReduced, progress]);
@@ -58,6 +60,7 @@ export function useSheetTransition(visible: boolean, onClosed?: () => void) {
 
   return {
     progress,
+    hasEntered,
     modalProps: {
       visible: isOpen,
       onShow: handleShow,

@@ -72,7 +72,8 @@ function createStyles({ size, spacing }: Theme) {
       alignItems: 'center',
       columnGap: spacing.md,
     },
-    label: { flexGrow: 1, flexShrink: 1 },
+    // With `flexShrink`, Yoga gives a row's only flexible child a basis of 0, so nothing wraps.
+    label: { flexGrow: 1, maxWidth: '100%' },
     value: { flexShrink: 1 },
     // A wrapped value stays in the table's right-hand column.
     compactValue: { marginLeft: 'auto' },

@@ -104,6 +104,7 @@ function createStyles({ size, spacing }: Theme) {
       columnGap: spacing.sm,
       rowGap: spacing.xs,
     },
-    text: { flexGrow: 1, flexShrink: 1 },
+    // With `flexShrink`, Yoga gives a row's only flexible child a basis of 0, so nothing wraps.
+    text: { flexGrow: 1, maxWidth: '100%' },
   });
 }

@@ -33,6 +33,7 @@ function createStyles({ spacing }: Theme) {
       columnGap: spacing.sm,
       rowGap: spacing.xs,
     },
-    title: { flexGrow: 1, flexShrink: 1 },
+    // With `flexShrink`, Yoga gives a row's only flexible child a basis of 0, so nothing wraps.
+    title: { flexGrow: 1, maxWidth: '100%' },
   });
 }

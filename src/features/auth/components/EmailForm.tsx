@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { emailFormSchema } from '../../../domain/forms/emailForm';
 import { FormTextField } from '../../../shared/components/FormTextField';
@@ -19,7 +20,11 @@ export function EmailForm({ onCodeSent }: EmailFormProps) {
     resolver: zodResolver(emailFormSchema),
     defaultValues: { email: '' },
   });
-  const submitEmail = handleSubmit(({ email }) => sendCode(email));
+  const submitEmail = handleSubmit(({ email }) => {
+    // Android does not report an already open keyboard to the next screen.
+    Keyboard.dismiss();
+    return sendCode(email);
+  });
 
   return (
     <>

@@ -1,5 +1,6 @@
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import type { RentalFormValues } from '../../../domain/forms/rentalForm';
 import { IconButton } from '../../../shared/components/IconButton';
@@ -37,6 +38,8 @@ export function RenterField({ routeRenterId, disabled }: RenterFieldProps) {
 
   /** Prefills the name from `searchTerm`, unless that is an e-mail address or a number. */
   function openRenterForm(searchTerm = ''): void {
+    // Android does not report an already open keyboard to the next screen.
+    Keyboard.dismiss();
     navigation.navigate('RenterForm', {
       isForRental: true,
       fullName: EMAIL_OR_NUMBER.test(searchTerm) ? '' : searchTerm,

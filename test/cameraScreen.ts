@@ -28,7 +28,3 @@ export function suspendCapture(phone: TestPhone) {
 export function getViewfinderProps({ adapters }: TestPhone) {
   return screen.UNSAFE_getByType(adapters.camera.CameraView).props;
 }
-
-export function getButton(name: string) {
-  return screen.getByRole('button', { name });
-}

@@ -10,10 +10,7 @@ import { Notice } from '../../src/shared/components/Notice';
 import { Stepper } from '../../src/shared/components/Stepper';
 import { ZoneMap, type ZoneMapZone } from '../../src/shared/components/ZoneMap';
 import { renderComponent } from '../../test/renderComponent';
-
-function getButton(name: string) {
-  return screen.getByRole('button', { name });
-}
+import { getButton } from '../../test/screenQueries';
 
 describe('Button', () => {
   it('ignores presses while busy', async () => {

@@ -1,6 +1,7 @@
 import type { Photo } from './entities/photo';
 import type { Inspection } from './entities/report';
 import type { EquipmentEntry, ZoneEntry } from './entities/reportEntries';
+import { assertFound } from './errors';
 
 /** `pending` lacks a condition or a photo. */
 export type ZoneStatus =
@@ -65,4 +66,13 @@ export function sortBySeverity<Zone extends { status: ZoneStatus }>(
   return STATUSES_BY_SEVERITY.flatMap(status =>
     zones.filter(zone => zone.status === status),
   );
+}
+
+export function getZoneEntry(
+  { zoneEntries }: Pick<Inspection, 'zoneEntries'>,
+  zoneEntryId: string,
+): ZoneEntry {
+  const entry = zoneEntries.find(({ id }) => id === zoneEntryId);
+  assertFound(entry, 'zone entry', zoneEntryId);
+  return entry;
 }

@@ -2,7 +2,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 
 import {
-  getButton,
   getViewfinderProps,
   suspendCapture,
   suspendPhotoStorage,
@@ -15,6 +14,7 @@ import {
   pressControl,
   renderApp,
 } from '../../../test/renderApp';
+import { getButton } from '../../../test/screenQueries';
 import { addZonePhoto, completeReport } from '../../../test/scenarios';
 import {
   confirmZones,

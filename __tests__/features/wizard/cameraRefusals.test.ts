@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { MAX_PHOTO_COUNT } from '../../../src/domain/limits';
-import { getButton, getViewfinderProps } from '../../../test/cameraScreen';
+import { getViewfinderProps } from '../../../test/cameraScreen';
 import { encodeFakeImage } from '../../../test/fakes/fakeImageProcessor';
 import { performAction, pressControl } from '../../../test/renderApp';
+import { getButton } from '../../../test/screenQueries';
 import { addZonePhoto } from '../../../test/scenarios';
 import {
   createCheckinDraft,

@@ -15,11 +15,17 @@ import type { ServiceContext } from '../serviceContext';
 import { consumeFile, deleteTemporaryFile } from '../temporaryFiles';
 import { findPdfMediaId, getTargetRecord, type PdfTarget } from './pdfTarget';
 
+export interface SampleSource {
+  kind: 'sample';
+  language: Language;
+  /** Previews edits that are not saved yet. */
+  brandingChanges?: BrandingChanges;
+}
+
 /** A stored PDF, or one that is rendered each time and never stored. */
 export type PdfSource =
   | PdfTarget
-  /** `brandingChanges` previews edits that are not saved yet. */
-  | { kind: 'sample'; language: Language; brandingChanges?: BrandingChanges }
+  | SampleSource
   | { kind: 'qrLabel'; vehicleId: string; language: Language };
 
 export type PdfFileService = ReturnType<typeof createPdfFileService>;

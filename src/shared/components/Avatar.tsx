@@ -1,18 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 
-import { getTint, type Tone } from '../theme/theme';
+import { getTint } from '../theme/theme';
 import { useTheme } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
 
 interface AvatarProps {
   name: string;
   size?: number;
-  tone?: Tone;
 }
 
-export function Avatar({ name, size = 44, tone = 'primary' }: AvatarProps) {
+export function Avatar({ name, size = 44 }: AvatarProps) {
   const { color } = useTheme();
-  const backgroundColor = getTint(color[tone]);
+  const backgroundColor = getTint(color.primary);
 
   return (
     <View
@@ -24,7 +23,7 @@ export function Avatar({ name, size = 44, tone = 'primary' }: AvatarProps) {
     >
       <AppText
         variant="bodyStrong"
-        tone={tone}
+        tone="primary"
         allowFontScaling={false}
         style={{ fontSize: size * 0.36, lineHeight: size / 2 }}
       >

@@ -18,7 +18,6 @@ export interface CalendarSelection {
   /** The last day of a range. */
   endDate?: string | null;
   minDate?: string;
-  maxDate?: string;
   onSelectDate: (date: string) => void;
 }
 
@@ -36,13 +35,7 @@ export function CalendarDay({ date }: { date?: DateData }) {
   }
 
   const { dateString } = date;
-  const {
-    today,
-    startDate,
-    endDate,
-    minDate = dateString,
-    maxDate = dateString,
-  } = selection;
+  const { today, startDate, endDate, minDate = dateString } = selection;
   const isSelected = dateString === startDate || dateString === endDate;
   const isInRange =
     !!startDate &&
@@ -56,7 +49,7 @@ export function CalendarDay({ date }: { date?: DateData }) {
       role="radio"
       aria-label={formatCalendarDate(dateString, 'date', language)}
       aria-checked={isSelected}
-      disabled={dateString < minDate || dateString > maxDate}
+      disabled={dateString < minDate}
       onPress={() => selection.onSelectDate(dateString)}
       style={styles.target}
     >

@@ -10,7 +10,6 @@ export interface CalendarSheetProps extends SheetVisibility {
   title: string;
   today: string;
   minDate?: string;
-  maxDate?: string;
 }
 
 interface DateSheetProps extends CalendarSheetProps {

@@ -1,22 +1,19 @@
 import { Animated, StyleSheet, View } from 'react-native';
 
 import { useAnimatedTarget } from '../hooks/useAnimatedTarget';
-import type { Theme, Tone } from '../theme/theme';
-import { useTheme, useThemedStyles } from '../theme/ThemeProvider';
+import type { Theme } from '../theme/theme';
+import { useThemedStyles } from '../theme/ThemeProvider';
 
 interface ProgressBarProps {
   accessibilityLabel: string;
   /** From 0 to 1. NaN, the result of 0 / 0, counts as 0. */
   fraction: number;
-  tone?: Tone;
 }
 
 export function ProgressBar({
   accessibilityLabel,
   fraction,
-  tone = 'primary',
 }: ProgressBarProps) {
-  const { color } = useTheme();
   const styles = useThemedStyles(createStyles);
   const clampedFraction = Math.min(1, Math.max(0, fraction || 0));
   const scaleX = useAnimatedTarget(clampedFraction);
@@ -31,12 +28,7 @@ export function ProgressBar({
       aria-valuenow={Math.round(clampedFraction * 100)}
       style={styles.track}
     >
-      <Animated.View
-        style={[
-          styles.fill,
-          { backgroundColor: color[tone], transform: [{ scaleX }] },
-        ]}
-      />
+      <Animated.View style={[styles.fill, { transform: [{ scaleX }] }]} />
     </View>
   );
 }
@@ -50,6 +42,6 @@ function createStyles({ color, radius }: Theme) {
       borderRadius: radius.round,
       backgroundColor: color.outline,
     },
-    fill: { flex: 1, transformOrigin: 'left' },
+    fill: { flex: 1, transformOrigin: 'left', backgroundColor: color.primary },
   });
 }

@@ -6,8 +6,7 @@ import { useTheme } from '../theme/ThemeProvider';
 interface ProgressSegmentsProps {
   stepCount: number;
   currentIndex: number;
-  /** Defaults to every index before `currentIndex`. */
-  completedIndexes?: readonly number[];
+  completedIndexes: readonly number[];
 }
 
 export function ProgressSegments({
@@ -22,9 +21,7 @@ export function ProgressSegments({
     if (index === currentIndex) {
       return color.primary;
     }
-    const isCompleted =
-      completedIndexes?.includes(index) ?? index < currentIndex;
-    return isCompleted ? color.success : color.outline;
+    return completedIndexes.includes(index) ? color.success : color.outline;
   }
 
   return (

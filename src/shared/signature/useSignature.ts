@@ -11,23 +11,23 @@ export interface SignatureControl {
   onEdit: () => void;
 }
 
-interface SignatureSubmission<Arguments extends unknown[]> {
+interface SignatureSubmission {
   /** Spread on `SignatureCard`. */
   cardProps: SignatureControl;
-  submitSignature: (...args: Arguments) => Promise<void>;
+  submitSignature: () => Promise<void>;
   isSigning: boolean;
 }
 
 /** Passes the pad's image to `sign`, one call at a time. The strokes stay after a failure. */
-export function useSignature<Arguments extends unknown[]>(
-  sign: (imageBase64: string | null, ...args: Arguments) => Promise<unknown>,
-): SignatureSubmission<Arguments> {
+export function useSignature(
+  sign: (imageBase64: string | null) => Promise<unknown>,
+): SignatureSubmission {
   const padRef = useRef<SignaturePadHandle>(null);
   const [isRefused, setIsRefused] = useState(false);
 
-  const { runAction, isRunning } = useAction(async (...args: Arguments) => {
+  const { runAction, isRunning } = useAction(async () => {
     try {
-      await sign((await padRef.current?.readSignature()) ?? null, ...args);
+      await sign((await padRef.current?.readSignature()) ?? null);
     } catch (error) {
       if (error instanceof DomainError && error.code === 'signatureTooSmall') {
         setIsRefused(true);

@@ -4,7 +4,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Language } from '../../domain/entities/fields';
 import type { Photo } from '../../domain/entities/photo';
 import type { PhotoTarget } from '../../services/media/captureService';
-import type { PdfSource } from '../../services/pdf/pdfFileService';
+import type { SampleSource } from '../../services/pdf/pdfFileService';
+import type { PdfTarget } from '../../services/pdf/pdfTarget';
 import type { ChargeInput } from '../../services/reports/inspectionService';
 import type { PhotoOwner } from '../../services/reports/photoService';
 
@@ -73,7 +74,7 @@ export type StackRoutes = {
   Comparison: { reportId: string };
   /** Builds the PDF if it does not exist yet, then shows it. */
   Pdf: {
-    source: PdfSource;
+    source: PdfTarget | SampleSource;
     /** Set when the renter has just signed and may still hold the phone. */
     renterLanguage?: Language;
   };

@@ -1,12 +1,12 @@
 import type { ScreenProps } from '../../../shared/types/navigation';
-import { PrintablePdf } from '../components/PrintablePdf';
+import { SamplePdf } from '../components/SamplePdf';
 import { StoredPdf } from '../components/StoredPdf';
 
 export function PdfScreen({ route }: ScreenProps<'Pdf'>) {
   const { source, renterLanguage } = route.params;
 
-  return source.kind === 'sample' || source.kind === 'qrLabel' ? (
-    <PrintablePdf source={source} />
+  return source.kind === 'sample' ? (
+    <SamplePdf source={source} />
   ) : (
     <StoredPdf target={source} renterLanguage={renterLanguage} />
   );

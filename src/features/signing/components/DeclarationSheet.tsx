@@ -10,6 +10,7 @@ import { Button } from '../../../shared/components/Button';
 import { FormTextField } from '../../../shared/components/FormTextField';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
 import { Sheet } from '../../../shared/components/Sheet';
+import { getNextKeyProps } from '../../../shared/forms/returnKey';
 import type { SheetVisibility } from '../../../shared/hooks/useSheetResult';
 
 interface DeclarationSheetProps extends SheetVisibility {
@@ -52,9 +53,7 @@ export function DeclarationSheet({
         hint={t('signing.declaration.witnessHint')}
         autoCapitalize="words"
         autoComplete="name"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('explanation')}
+        {...getNextKeyProps(() => setFocus('explanation'))}
       />
       <FormTextField
         multiline

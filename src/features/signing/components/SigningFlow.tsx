@@ -18,7 +18,9 @@ interface SigningFlowProps {
 export function SigningFlow({ details, defaultSignerName }: SigningFlowProps) {
   const { t } = useTranslation();
   const renterLanguage = details.document.language;
-  const { step, openSheet, ...actions } = useSigningFlow(details.document);
+  const { step, visibleSheetName, ...actions } = useSigningFlow(
+    details.document,
+  );
 
   return (
     <>
@@ -39,7 +41,7 @@ export function SigningFlow({ details, defaultSignerName }: SigningFlowProps) {
         )}
       </I18nextProvider>
       <HandBackSheet
-        visible={openSheet === 'handBack'}
+        visible={visibleSheetName === 'handBack'}
         stage="unsigned"
         renterLanguage={renterLanguage}
         ownerActions={[
@@ -65,7 +67,7 @@ export function SigningFlow({ details, defaultSignerName }: SigningFlowProps) {
         />
       )}
       <DeclarationSheet
-        visible={openSheet === 'declaration'}
+        visible={visibleSheetName === 'declaration'}
         onClose={actions.closeSheet}
         onSubmit={actions.showWitnessStep}
       />

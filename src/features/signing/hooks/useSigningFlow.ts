@@ -29,7 +29,9 @@ export function useSigningFlow(document: ReportDocument) {
   const [step, setStep] = useState<SigningStep>({
     signer: ownerSignature ? 'renter' : 'owner',
   });
-  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
+  const [visibleSheetName, setVisibleSheetName] = useState<SheetName | null>(
+    null,
+  );
   const isLeavingAllowed = useRef(false);
   const { reviewedDocument, restartReview } = useReviewedDocument(document);
 
@@ -40,12 +42,12 @@ export function useSigningFlow(document: ReportDocument) {
     } else if (step.signer === 'witness') {
       setStep({ signer: 'renter' });
     } else {
-      setOpenSheet('handBack');
+      setVisibleSheetName('handBack');
     }
   });
 
   useOwnerSignatureReset(ownerSignature !== null, () => {
-    setOpenSheet(null);
+    setVisibleSheetName(null);
     setStep({ signer: 'owner' });
     showToast(t('errors.reportChanged'), 'warning');
   });
@@ -72,12 +74,12 @@ export function useSigningFlow(document: ReportDocument) {
 
   return {
     step,
-    openSheet,
-    closeSheet: () => setOpenSheet(null),
-    editDeclaration: () => setOpenSheet('declaration'),
+    visibleSheetName,
+    closeSheet: () => setVisibleSheetName(null),
+    editDeclaration: () => setVisibleSheetName('declaration'),
     showOwnerStep: () => setStep({ signer: 'owner' }),
     showWitnessStep(declaration: DeclarationValues) {
-      setOpenSheet(null);
+      setVisibleSheetName(null);
       setStep({ signer: 'witness', declaration });
     },
     leaveSigning() {

@@ -1,12 +1,13 @@
-import type { ReportDocument } from '../../../domain/entities/report';
-import type { ZoneEntry } from '../../../domain/entities/reportEntries';
 import {
   getZoneConfirmation,
   getZoneOutcome,
 } from '../../../domain/entryEdits';
-import { assertFound } from '../../../domain/errors';
 import { findZoneReference } from '../../../domain/zoneReference';
-import { listZoneEquipment, listZonePhotos } from '../../../domain/zoneStatus';
+import {
+  getZoneEntry,
+  listZoneEquipment,
+  listZonePhotos,
+} from '../../../domain/zoneStatus';
 import { translateZoneName } from '../../../i18n/domainText';
 import { useLanguage } from '../../../shared/hooks/useLanguage';
 import { useDraft } from './useDraft';
@@ -33,13 +34,4 @@ export function useZone(zoneEntryId: string) {
   });
 
   return { ...zone, name: translateZoneName(zone.name, language) };
-}
-
-export function getZoneEntry(
-  { zoneEntries }: ReportDocument,
-  zoneEntryId: string,
-): ZoneEntry {
-  const entry = zoneEntries.find(({ id }) => id === zoneEntryId);
-  assertFound(entry, 'zone entry', zoneEntryId);
-  return entry;
 }

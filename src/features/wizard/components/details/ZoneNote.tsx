@@ -8,6 +8,7 @@ import {
 } from '../../../../domain/damageWords';
 import { MAX_NOTE_LENGTH } from '../../../../domain/limits';
 import { sanitiseText } from '../../../../domain/text';
+import { getZoneEntry } from '../../../../domain/zoneStatus';
 import { Chip } from '../../../../shared/components/Chip';
 import { ChipRow } from '../../../../shared/components/ChipRow';
 import { TextField } from '../../../../shared/components/TextField';
@@ -18,7 +19,6 @@ import type { Theme } from '../../../../shared/theme/theme';
 import { useThemedStyles } from '../../../../shared/theme/ThemeProvider';
 import { useDraft } from '../../hooks/useDraft';
 import { useWizard } from '../../hooks/useWizard';
-import { getZoneEntry } from '../../hooks/useZone';
 
 /** The only component that selects the note, and so the only one that typing re-renders. */
 export function ZoneNote({ zoneEntryId }: { zoneEntryId: string }) {

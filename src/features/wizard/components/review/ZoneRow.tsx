@@ -7,6 +7,7 @@ import type { ZoneSummary } from '../../../../domain/summaries';
 import { joinParts } from '../../../../domain/text';
 import {
   findLeadPhoto,
+  getZoneEntry,
   listZoneEquipment,
   listZonePhotos,
 } from '../../../../domain/zoneStatus';
@@ -15,7 +16,6 @@ import { AppText } from '../../../../shared/components/AppText';
 import { ListRow } from '../../../../shared/components/ListRow';
 import { ZoneStatusPill } from '../../../../shared/components/ZoneStatusPill';
 import { PhotoThumbnail } from '../../../../shared/media/PhotoThumbnail';
-import { getZoneEntry } from '../../hooks/useZone';
 
 interface ZoneRowProps {
   document: ReportDocument;

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { PdfSource } from '../../../services/pdf/pdfFileService';
-import type { PdfTarget } from '../../../services/pdf/pdfTarget';
+import type { SampleSource } from '../../../services/pdf/pdfFileService';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { useStackNavigation } from '../../../shared/hooks/useStackNavigation';
@@ -9,12 +8,7 @@ import { SharePrintButtons } from '../../../shared/report/SharePrintButtons';
 import { usePdfSharing } from '../../../shared/report/usePdfSharing';
 import { PdfPreview } from './PdfPreview';
 
-/** The QR labels or the sample report. */
-export function PrintablePdf({
-  source,
-}: {
-  source: Exclude<PdfSource, PdfTarget>;
-}) {
+export function SamplePdf({ source }: { source: SampleSource }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const pdfSharing = usePdfSharing(source);
@@ -24,7 +18,7 @@ export function PrintablePdf({
       layout="fixed"
       header={
         <ScreenHeader
-          title={t(`pdf.${source.kind}.title`)}
+          title={t('pdf.sample.title')}
           onClose={navigation.goBack}
         />
       }

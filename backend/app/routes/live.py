@@ -1,4 +1,5 @@
 import asyncio
+from contextlib import suppress
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from fastapi.security.utils import get_authorization_scheme_param
@@ -23,7 +24,10 @@ async def stream_hints(
     await device_service.authenticate_device(session, device)
     await websocket.accept()
 
-    with resources.hint_hub.subscribe_to_account(device.account_id) as event:
+    with (
+        suppress(WebSocketDisconnect),
+        resources.hint_hub.subscribe_to_account(device.account_id) as event,
+    ):
         disconnection = asyncio.create_task(wait_for_disconnection(websocket))
         disconnection.add_done_callback(lambda _task: event.set())
         try:
@@ -34,8 +38,6 @@ async def stream_hints(
                 await event.wait()
         except AuthenticationError as error:
             await websocket.close(status.WS_1008_POLICY_VIOLATION, error.code)
-        except WebSocketDisconnect:
-            return
         finally:
             disconnection.cancel()
 

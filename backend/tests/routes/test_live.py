@@ -4,6 +4,7 @@ from contextlib import AsyncExitStack, asynccontextmanager
 import pytest
 from websockets import ConnectionClosed, InvalidStatus, connect
 
+from app.main import app
 from tests.support.api import (
     delete_account,
     push_record,
@@ -82,6 +83,22 @@ async def test_revocation_closes_the_socket(api_process, client):
         await client.delete("/devices/current")
 
         assert await receive_close_reason(socket) == "deviceRevoked"
+
+
+async def test_revoked_device_that_has_disconnected_logs_no_error(client, database, caplog):
+    headers = [(b"authorization", client.headers["Authorization"].encode())]
+    scope = {"type": "websocket", "path": "/sync/live", "query_string": b"", "headers": headers}
+    messages = asyncio.Queue()
+    messages.put_nowait({"type": "websocket.connect"})
+
+    async def send_message(message):
+        if message["type"] == "websocket.close":
+            raise ConnectionResetError
+        database.execute("DELETE FROM devices")
+
+    await app(scope, messages.get, send_message)
+
+    assert "Unhandled" not in caplog.text
 
 
 async def test_account_deletion_closes_the_socket(api_process, client, inbox):

@@ -20,7 +20,11 @@ export function AppTextInput({
   const styles = useThemedStyles(createStyles);
   const inputRef = useRef<TextInput>(null);
   const hasNativeAutoFocus = useAutoFocus(inputRef, autoFocus);
-  useImperativeHandle(ref, () => inputRef.current!, []);
+  useImperativeHandle<TextInput | null, TextInput | null>(
+    ref,
+    () => inputRef.current,
+    [],
+  );
 
   return (
     <TextInput

@@ -1,44 +1,19 @@
-import { UnreadableImageError } from '../../src/domain/errors';
-import type {
-  ImageProcessor,
-  ImageVariant,
-} from '../../src/interfaces/ImageProcessor';
+import type { ImageProcessor } from '../../src/interfaces/ImageProcessor';
 import {
   addExifSegment,
-  decodePixels,
   drawImageFile,
   drawNoiseJpeg,
 } from '../../test/imageFixtures';
+import { renderBase64, renderPixels } from '../../test/imageRendering';
 import { createNodeImageProcessor } from '../../test/skia';
 
 const FORMATS = ['jpeg', 'png', 'webp'] as const;
-const STAMP_TEXT = 'AB-123-CD · 2027-06-05 10:07:12 +02:00';
 
 let processor: ImageProcessor;
 
 beforeAll(async () => {
   processor = await createNodeImageProcessor();
 });
-
-async function renderBase64(
-  base64: string,
-  variant: Partial<ImageVariant> = {},
-) {
-  const [content] = await processor.renderVariants(base64, [
-    { maxEdgePx: 1280, format: 'jpeg', quality: 90, ...variant },
-  ]);
-  return content!.base64;
-}
-
-async function renderPixels(base64: string, variant?: Partial<ImageVariant>) {
-  return decodePixels(await renderBase64(base64, variant));
-}
-
-function removeLastBytes(base64: string, byteCount: number) {
-  return Buffer.from(base64, 'base64')
-    .subarray(0, -byteCount)
-    .toString('base64');
-}
 
 // `x` and `y` locate, in the stored 80 by 40 pixels, the corner that displays top left.
 describe.each([
@@ -241,133 +216,5 @@ describe('size budget', () => {
     const size = await processor.measureImage(await renderWithBudget(1));
 
     expect(size).toEqual({ width: 1, height: 1 });
-  });
-});
-
-describe('stamp', () => {
-  /** Returns one row through the stamp's letters, with `#` for each dark pixel. */
-  async function renderStampRow(stampText: string, y: number) {
-    const pixels = await renderPixels(
-      await drawImageFile({ width: 600, height: 800 }),
-      { stampText },
-    );
-    return Array.from({ length: 600 }, (_, x) =>
-      pixels.isDark(x, y) ? '#' : ' ',
-    ).join('');
-  }
-
-  it('draws light letters on a dark label at the bottom right', async () => {
-    const row = await renderStampRow(STAMP_TEXT, 770);
-
-    expect(row.indexOf('#')).toBeGreaterThan(60);
-    expect(row.lastIndexOf('#')).toBeGreaterThan(580);
-    expect(row.match(/#+/g)!.length).toBeGreaterThan(30);
-  });
-
-  it.each([
-    ['Cyrillic', 'СА 1234 ВН', 'ВТ 1234 КМ'],
-    ['Greek', 'ΙΚΥ-1234', 'ΝΗΒ-1234'],
-  ])(
-    'draws different %s plates differently',
-    async (_script, firstPlate, secondPlate) => {
-      const base64 = await drawImageFile({ width: 600, height: 800 });
-
-      const firstCopy = await renderBase64(base64, { stampText: firstPlate });
-      const secondCopy = await renderBase64(base64, { stampText: secondPlate });
-
-      expect(firstCopy).not.toBe(secondCopy);
-    },
-  );
-
-  it('shrinks a long text to fit the width', async () => {
-    const row = await renderStampRow(
-      `WWWWWWWWWWWW · ${STAMP_TEXT} · importiert`,
-      782,
-    );
-
-    expect(row).toMatch(/^ {3,12}#.*# {3,12}$/);
-  });
-});
-
-describe('unreadable input', () => {
-  it.each([
-    ['an empty file', ''],
-    ['text', Buffer.from('not an image').toString('base64')],
-    ['invalid base64', '%%%'],
-    [
-      'JPEG markers with no image',
-      Buffer.from('ffd8ffda0002ffd9', 'hex').toString('base64'),
-    ],
-  ])('rejects %s in every method', async (_name, base64) => {
-    await expect(processor.measureImage(base64)).rejects.toThrow(
-      UnreadableImageError,
-    );
-    await expect(renderPixels(base64)).rejects.toThrow(UnreadableImageError);
-    await expect(processor.trimTransparentEdges(base64)).rejects.toThrow(
-      UnreadableImageError,
-    );
-  });
-
-  it.each(FORMATS)('rejects a truncated %s file', async format => {
-    const base64 = removeLastBytes(await drawImageFile({ format }), 40);
-
-    await expect(processor.measureImage(base64)).rejects.toThrow(
-      UnreadableImageError,
-    );
-  });
-
-  it('rejects a truncated JPEG whose EXIF thumbnail is complete', async () => {
-    const jpeg = await drawImageFile({ format: 'jpeg' });
-    const base64 = removeLastBytes(addExifSegment(jpeg, 1, jpeg), 40);
-
-    await expect(processor.measureImage(base64)).rejects.toThrow(
-      UnreadableImageError,
-    );
-  });
-
-  it('rejects corrupt pixel data instead of rendering a blank image', async () => {
-    const png = Buffer.from(await drawImageFile(), 'base64');
-    const dataOffset = png.indexOf('IDAT') + 4;
-    png.fill(7, dataOffset, dataOffset + 20);
-
-    await expect(renderPixels(png.toString('base64'))).rejects.toThrow(
-      UnreadableImageError,
-    );
-  });
-
-  it('accepts a JPEG with a video appended', async () => {
-    const jpeg = Buffer.from(await drawImageFile({ format: 'jpeg' }), 'base64');
-    const motionPhoto = Buffer.concat([jpeg, Buffer.from('ftypmp42 video')]);
-
-    const size = await processor.measureImage(motionPhoto.toString('base64'));
-
-    expect(size).toEqual({ width: 400, height: 300 });
-  });
-});
-
-describe('trimTransparentEdges', () => {
-  async function trimStroke() {
-    const stroke = { x: 50, y: 120, width: 100, height: 20, color: 'black' };
-    return processor.trimTransparentEdges(
-      await drawImageFile({ background: 'transparent', rectangles: [stroke] }),
-    );
-  }
-
-  it('crops to the visible pixels', async () => {
-    const pixels = await decodePixels((await trimStroke())!.content.base64);
-
-    expect(pixels.size).toEqual({ width: 100, height: 20 });
-    expect(pixels.getRgba(0, 0)).toEqual([0, 0, 0, 255]);
-    expect(pixels.getRgba(99, 19)).toEqual([0, 0, 0, 255]);
-  });
-
-  it('reports the extent as a fraction of the longer edge', async () => {
-    expect(await trimStroke()).toMatchObject({ extentFraction: 0.25 });
-  });
-
-  it('returns null for an empty pad', async () => {
-    const emptyPad = await drawImageFile({ background: 'transparent' });
-
-    expect(await processor.trimTransparentEdges(emptyPad)).toBeNull();
   });
 });

@@ -1,4 +1,6 @@
 /** Steps that drive the signing screens. */
+import { fireEvent, screen } from '@testing-library/react-native';
+
 import { closeApp, performAction, pressControl } from './renderApp';
 import { readPdfText } from './scenarios';
 import type { TestPhone } from './testPhone';
@@ -20,4 +22,12 @@ export async function readCheckoutPdfTexts(phone: TestPhone, id: string) {
     await readPdfText(phone, { kind: 'report', id }),
     await readPdfText(phone, { kind: 'differential', id }),
   ];
+}
+
+/** Presses `exitName`, then answers the hand-back sheet that it opens. */
+export async function confirmOwner(exitName = 'Back') {
+  await pressControl(exitName);
+  await performAction(() =>
+    fireEvent(screen.getByLabelText('I’m the owner'), 'valueChange', true),
+  );
 }

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '../../src/domain/time';
 import { performAction, pressControl, renderApp } from '../../test/renderApp';
+import { confirmOwner } from '../../test/signingScreens';
 import {
   completeCheckinOnScreen,
   createRentalPhone,
@@ -17,10 +18,7 @@ it('finalises a check-in in aeroplane mode and syncs within a minute of reconnec
   await completeCheckinOnScreen(phone);
 
   expect(screen.UNSAFE_queryByType(PdfView)).not.toBeNull();
-  await pressControl('Close');
-  await performAction(() =>
-    fireEvent(screen.getByLabelText('I’m the owner'), 'valueChange', true),
-  );
+  await confirmOwner('Close');
   await pressControl('Go to Home');
   await pressControl(/Not sent/);
   expect(await screen.findByText('Finalised')).toBeOnTheScreen();

@@ -155,6 +155,6 @@ export class Phone {
   }
 
   captureScreen(name: string, anchor?: Locator): Promise<void> {
-    return captureScreen(this.page, name, this.language, anchor);
+    return captureScreen(this, name, anchor);
   }
 }

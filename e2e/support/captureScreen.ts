@@ -6,8 +6,8 @@ import {
   type ViewportSize,
 } from '@playwright/test';
 
-import type { Language } from '../../src/domain/entities/fields';
 import { writeOutputFile } from './files';
+import type { Phone } from './Phone';
 
 interface Variant {
   name: string;
@@ -46,15 +46,15 @@ const IDLE_TIMEOUT_MS = 2000;
  * Each variant has its own layout, so `anchor` is scrolled into view in each.
  */
 export async function captureScreen(
-  page: Page,
+  phone: Phone,
   name: string,
-  language: Language,
   anchor?: Locator,
 ): Promise<void> {
+  const { page, language } = phone;
   await anchor?.waitFor();
   for (const variant of language === 'en' ? ENGLISH_VARIANTS : [SMALL]) {
     const fileName = `${name}.${language}-${variant.name}.png`;
-    await applyVariant(page, variant);
+    await applyVariant(phone, variant);
     if (anchor) {
       await anchor.scrollIntoViewIfNeeded();
       await waitUntilIdle(page);
@@ -65,21 +65,17 @@ export async function captureScreen(
       .soft(await findSeriousViolations(page), `axe violations in ${fileName}`)
       .toEqual([]);
   }
-  await applyVariant(page, DARK);
+  await applyVariant(phone, DARK);
 }
 
 async function applyVariant(
-  page: Page,
+  phone: Phone,
   { colorScheme, viewport, isTextLarge }: Variant,
 ): Promise<void> {
+  const { page } = phone;
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize(viewport);
-  await page.evaluate(
-    state => {
-      window.phoneControls.store.setState(state);
-    },
-    { isTextLarge },
-  );
+  await phone.setConditions({ isTextLarge });
   await waitUntilIdle(page);
 }
 

@@ -11,7 +11,11 @@ import {
   typeText,
 } from '../../../test/renderApp';
 import { getDocument, prepareDraft } from '../../../test/scenarios';
-import { drawSignature, signPad } from '../../../test/signingScreens';
+import {
+  confirmOwner,
+  drawSignature,
+  signPad,
+} from '../../../test/signingScreens';
 import { flushMicrotasks } from '../../../test/testPhone';
 import {
   createRentalPhone,
@@ -82,13 +86,6 @@ function updateBrandingOnOtherPhone(changes) {
     await otherPhone.syncNow();
     await flushMicrotasks();
   });
-}
-
-async function confirmOwner(exitName = 'Back') {
-  await pressControl(exitName);
-  await performAction(() =>
-    fireEvent(screen.getByLabelText('I’m the owner'), 'valueChange', true),
-  );
 }
 
 describe('owner’s step', () => {
